@@ -1,0 +1,2 @@
+/** A USB headset counts as `wired`. */
+export type AudioRoute = "earpiece" | "speaker" | "wired" | "bluetooth"
