@@ -1,4 +1,5 @@
 import type { AudioRoute } from "@/utils/audioRoute"
+import type { AudioFailure } from "@/utils/audioStatus"
 import type { Unsubscribe } from "@/utils/subscription"
 
 export interface AudioCapabilities {
@@ -54,13 +55,7 @@ export interface StatusNotification {
   resumeText: string
 }
 
-export type AudioFailure =
-  /** A phone call or another app holds the audio device. */
-  | "deviceBusy"
-  /** The system starts audio only while the app is in the foreground. */
-  | "foregroundRequired"
-  | "microphoneUnavailable"
-  | "outputUnavailable"
+export type { AudioFailure }
 
 export type AudioEngineEvent =
   /** Sent after `start`, and on each change. The system has confirmed `activeRoute`. */

@@ -1,3 +1,5 @@
+import type { AxiosAdapter } from "axios"
+import type { PermissionStatus } from "@/utils/audioStatus"
 import type { Unsubscribe } from "@/utils/subscription"
 import type { AudioEngine } from "./audioEngine"
 import type { SocketFactory } from "./socket"
@@ -50,7 +52,7 @@ export interface KeepAwake {
   setEnabled(isEnabled: boolean): void
 }
 
-export type PermissionStatus = "undetermined" | "granted" | "denied"
+export type { PermissionStatus }
 
 export interface MicrophonePermission {
   getStatus(): Promise<PermissionStatus>
@@ -80,6 +82,8 @@ export interface SystemInfo {
 export interface DeviceAdapters {
   audioEngine: AudioEngine
   socketFactory: SocketFactory
+  /** The transport of axios: "xhr" on a phone, "http" in Node. */
+  httpAdapter: "xhr" | "http" | AxiosAdapter
   timers: Timers
   tokenStorage: TokenStorage
   settingsStorage: SettingsStorage

@@ -1,0 +1,35 @@
+import { createStore, type StoreApi } from "zustand/vanilla"
+import type { AudioRoute, HeadsetRoute } from "@/utils/audioRoute"
+import type { AudioFailure, PermissionStatus } from "@/utils/audioStatus"
+
+export interface AudioState {
+  status: "stopped" | "starting" | "running" | "interrupted" | "failed"
+  /** Not null while `status` is `failed`. */
+  failure: AudioFailure | null
+  permission: PermissionStatus
+  isPermissionSheetOpen: boolean
+  /** The route that the system has confirmed. null while audio is stopped. */
+  activeRoute: AudioRoute | null
+  availableRoutes: readonly AudioRoute[]
+  /** The most recently connected headset. */
+  headset: HeadsetRoute | null
+  /** The system moved audio from a connected headset to the loudspeaker, so playback is muted. */
+  isHeadsetDropped: boolean
+}
+
+export function createAudioStore(): StoreApi<AudioState> {
+  return createStore<AudioState>(() => ({
+    status: "stopped",
+    failure: null,
+    permission: "undetermined",
+    isPermissionSheetOpen: false,
+    activeRoute: null,
+    availableRoutes: [],
+    headset: null,
+    isHeadsetDropped: false,
+  }))
+}
+
+export function selectIsCapturing(state: AudioState): boolean {
+  return state.status === "running" && state.permission === "granted"
+}

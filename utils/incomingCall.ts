@@ -1,0 +1,3 @@
+export type IncomingCall =
+  | { kind: "priority" | "private"; fromId: string }
+  | { kind: "ifb"; fromId: string; lineId: string }
