@@ -1,0 +1,80 @@
+import helmet from "@fastify/helmet"
+import { MAX_HTTP_BODY_BYTES } from "@oncans/protocol"
+import {
+  fastify,
+  type FastifyBaseLogger,
+  type FastifyInstance,
+  type onRequestHookHandler,
+} from "fastify"
+import {
+  serializerCompiler,
+  validatorCompiler,
+} from "fastify-type-provider-zod"
+import { ApiError } from "./apiError"
+import { handleError } from "./errorHandler"
+
+export interface AppOptions {
+  /** Without one, nothing is logged. */
+  logger?: FastifyBaseLogger
+  publicUrl?: string
+  tls?: { cert: Buffer; key: Buffer }
+  /** The proxy addresses whose `X-Forwarded-*` headers count; true for any. */
+  trustProxy?: boolean | string[]
+}
+
+/** Many clients send a Content-Type with no body, which Fastify would refuse. */
+const ignoreContentTypeWithoutBody: onRequestHookHandler = (
+  { raw: { headers } },
+  _reply,
+  done,
+) => {
+  const hasBody =
+    "transfer-encoding" in headers || Number(headers["content-length"]) > 0
+  if (!hasBody) delete headers["content-type"]
+  done()
+}
+
+/** Responses carry tokens and invite codes. Static files override the header. */
+const disableCaching: onRequestHookHandler = (_request, reply, done) => {
+  reply.header("Cache-Control", "no-store")
+  done()
+}
+
+/** Returns a Fastify instance with validation, errors and headers set up, and no routes. */
+export async function createApp(
+  options: AppOptions = {},
+): Promise<FastifyInstance> {
+  const app = fastify({
+    loggerInstance: options.logger,
+    https: options.tls ?? null,
+    trustProxy: options.trustProxy,
+    bodyLimit: MAX_HTTP_BODY_BYTES,
+    // A feed is a request that never ends by itself.
+    forceCloseConnections: true,
+    frameworkErrors: handleError,
+  })
+  app.decorate("publicUrl", options.publicUrl)
+  app.setValidatorCompiler(validatorCompiler)
+  app.setSerializerCompiler(serializerCompiler)
+  app.setErrorHandler(handleError)
+  app.setNotFoundHandler(({ method }) => {
+    throw new ApiError("not_found", `No ${method} route matches the path`)
+  })
+  app.addHook("onRequest", ignoreContentTypeWithoutBody)
+  app.addHook("onRequest", disableCaching)
+
+  // The options switched off need https, and a venue's LAN is often plain http.
+  await app.register(helmet, {
+    contentSecurityPolicy: {
+      directives: {
+        fontSrc: ["'self'", "data:"],
+        styleSrc: ["'self'", "'unsafe-inline'"],
+        upgradeInsecureRequests: null,
+      },
+    },
+    crossOriginOpenerPolicy: false,
+    originAgentCluster: false,
+    strictTransportSecurity: { includeSubDomains: false },
+  })
+  return app
+}
