@@ -1,6 +1,6 @@
 import * as z from "zod"
 import { MAX_COUNT_IN_SECONDS, MIN_COUNT_IN_SECONDS } from "./limits"
-import { dateTimeSchema, knownTallySchema, shortIdSchema } from "./model"
+import { dateTimeSchema, idReferenceSchema, knownTallySchema } from "./model"
 
 export const countInSecondsSchema = z
   .int()
@@ -11,20 +11,20 @@ const emptyValueSchema = z.literal("").default("")
 
 const tallyEventSchema = z.object({
   type: z.literal("tally"),
-  targetId: shortIdSchema,
+  targetId: idReferenceSchema,
   value: knownTallySchema,
 })
 
 const countInEventSchema = z.object({
   type: z.literal("countIn"),
   /** null addresses every member. */
-  targetId: shortIdSchema.nullable(),
+  targetId: idReferenceSchema.nullable(),
   value: countInSecondsSchema,
 })
 
 const clearTalkEventSchema = z.object({
   type: z.literal("clearTalk"),
-  targetId: shortIdSchema,
+  targetId: idReferenceSchema,
   value: emptyValueSchema,
 })
 
@@ -34,15 +34,15 @@ const removeEventSchema = clearTalkEventSchema.extend({
 
 const priorityEventSchema = z.object({
   type: z.enum(["priorityStart", "priorityEnd"]),
-  targetId: z.null(),
+  targetId: z.null().default(null),
   value: emptyValueSchema,
 })
 
 const ifbEventSchema = z.object({
   type: z.enum(["ifbStart", "ifbEnd"]),
-  targetId: shortIdSchema,
+  targetId: idReferenceSchema,
   /** The id of the IFB line. */
-  value: shortIdSchema,
+  value: idReferenceSchema,
 })
 
 /** An event as its sender states it. `canSendEvent` decides who may send it. */

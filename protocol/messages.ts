@@ -1,6 +1,7 @@
 import * as z from "zod"
 import { controlEventSchema, eventRequestSchema } from "./events"
 import {
+  idReferenceSchema,
   lineSchema,
   memberSchema,
   roleSchema,
@@ -21,17 +22,20 @@ export const CLOSE_CODE = {
 export const clientMessageSchema = z.discriminatedUnion("type", [
   z.object({
     type: z.literal("talk"),
-    lineId: shortIdSchema,
+    lineId: idReferenceSchema,
     mode: talkModeSchema,
   }),
-  z.object({ type: z.literal("private"), targetId: shortIdSchema.nullable() }),
+  z.object({
+    type: z.literal("private"),
+    targetId: idReferenceSchema.nullable(),
+  }),
   z.object({
     type: z.literal("listen"),
-    lineId: shortIdSchema,
+    lineId: idReferenceSchema,
     listenOn: z.boolean(),
   }),
   z.object({ type: z.literal("event"), event: eventRequestSchema }),
-  z.object({ type: z.literal("callSignal"), lineId: shortIdSchema }),
+  z.object({ type: z.literal("callSignal"), lineId: idReferenceSchema }),
 ])
 export type ClientMessage = z.infer<typeof clientMessageSchema>
 

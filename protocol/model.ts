@@ -7,6 +7,9 @@ export const shortIdSchema = z
   .max(MAX_ID_LENGTH)
   .regex(/^[A-Za-z0-9]+$/)
 
+/** An id that a client names. One that matches nothing is `not_found`, not invalid. */
+export const idReferenceSchema = z.string().min(1)
+
 export const dateTimeSchema = z.iso.datetime({ offset: true })
 
 export const roleSchema = z.enum(["crew", "director", "operator"])
