@@ -2,6 +2,7 @@ import { setImmediate, setTimeout } from "node:timers/promises"
 import fastifyWebsocket from "@fastify/websocket"
 import { MAX_CLIENT_MESSAGE_BYTES } from "@oncans/protocol"
 import type { FastifyPluginAsync } from "fastify"
+import { fastifyPlugin } from "fastify-plugin"
 import type { WebSocket } from "ws"
 import * as z from "zod"
 import { findBearerToken } from "../http/bearerToken"
@@ -21,8 +22,7 @@ function waitForClose(webSocket: WebSocket): Promise<unknown> {
   return new Promise((resolve) => webSocket.once("close", resolve))
 }
 
-/** Serves `/ws`, and closes `hub` when the server closes. */
-export const socketRoute: FastifyPluginAsync<{ hub: LiveHub }> = async (
+const registerSocketRoute: FastifyPluginAsync<{ hub: LiveHub }> = async (
   app,
   { hub },
 ) => {
@@ -43,7 +43,12 @@ export const socketRoute: FastifyPluginAsync<{ hub: LiveHub }> = async (
   }
 
   await app.register(fastifyWebsocket, {
-    options: { maxPayload: MAX_CLIENT_MESSAGE_BYTES, perMessageDeflate: false },
+    options: {
+      maxPayload: MAX_CLIENT_MESSAGE_BYTES,
+      perMessageDeflate: false,
+      // SendBuffer answers pings, so that its bound covers pongs too.
+      autoPong: false,
+    },
     preClose: closeSockets,
     // The default handler destroys the socket before its close code is written.
     errorHandler: (error, webSocket, request) => {
@@ -69,3 +74,9 @@ export const socketRoute: FastifyPluginAsync<{ hub: LiveHub }> = async (
     },
   )
 }
+
+/**
+ * Serves `/ws`, and closes `hub` when the server closes. Not encapsulated: the
+ * hooks of `@fastify/websocket` must also end an upgrade to any other path.
+ */
+export const socketRoute = fastifyPlugin(registerSocketRoute)

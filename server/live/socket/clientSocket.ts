@@ -55,8 +55,7 @@ export class ClientSocket {
       this.receiveMessage(data, isBinary),
     )
     webSocket.on("pong", (payload) => this.heartbeat?.recordPong(payload))
-    // `ws` answers every ping, so unlimited pings would mean unlimited output.
-    webSocket.on("ping", () => this.checkControlRate(clock.getMonotonicMs()))
+    webSocket.on("ping", (payload) => this.output.sendPong(payload))
     webSocket.on("error", () => this.stopReceiving(ABNORMAL_CLOSE_CODE))
     webSocket.on("close", (code) => this.stopReceiving(code))
   }

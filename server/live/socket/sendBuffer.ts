@@ -61,6 +61,12 @@ export class SendBuffer implements Flushable {
     this.scheduler.scheduleFlush(this)
   }
 
+  sendPong(payload: Buffer): void {
+    this.beginBatch()
+    this.webSocket.pong(payload)
+    this.scheduler.scheduleFlush(this)
+  }
+
   flush(): void {
     if (!this.isCorked) return
     this.isCorked = false
@@ -69,8 +75,7 @@ export class SendBuffer implements Flushable {
 
   private writeText(bytes: Buffer): void {
     this.beginBatch()
-    if (this.backlogBytes > MAX_BACKLOG_BYTES) this.webSocket.terminate()
-    else this.webSocket.send(bytes, TEXT_OPTIONS)
+    this.webSocket.send(bytes, TEXT_OPTIONS)
   }
 
   private beginBatch(): void {
@@ -78,5 +83,6 @@ export class SendBuffer implements Flushable {
     this.isCorked = true
     this.backlogBytes = this.webSocket.bufferedAmount
     this.transport.cork()
+    if (this.backlogBytes > MAX_BACKLOG_BYTES) this.webSocket.terminate()
   }
 }
