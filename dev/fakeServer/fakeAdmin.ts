@@ -9,7 +9,7 @@ import type { FakeDatabase, FakeProduction } from "./fakeDatabase"
 function updateRow<Row extends { id: string }>(
   rows: Row[],
   id: string,
-  changes: Partial<Row>,
+  changes: Partial<NoInfer<Row>>,
 ): void {
   const row = rows.find((candidate) => candidate.id === id)
   Object.assign(requireFound(row, "id", id), changes)
