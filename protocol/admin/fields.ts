@@ -9,7 +9,7 @@ export const nameSchema = z
   .max(MAX_NAME_LENGTH)
   .regex(/^\P{Cc}*$/u, "Must not contain control characters")
 
-/** Any id in a path or a body. One that names nothing is 404, not 400. */
+/** An id that names nothing is 404 in a path, and 400 in a body. */
 export const idSchema = z.string().regex(/^[\w-]{1,64}$/)
 
 export const productionParamsSchema = z.object({ productionId: idSchema })

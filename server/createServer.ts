@@ -1,0 +1,76 @@
+import type { FastifyInstance } from "fastify"
+import { addAdminGuard } from "./auth/adminGuard"
+import type { ServerContext } from "./context"
+import { crewRoutes } from "./crew/crewRoutes"
+import { createDatabaseAccountService } from "./crew/databaseAccountService"
+import { Database } from "./database/database"
+import { InstanceLock } from "./database/instanceLock"
+import { migrateDatabase } from "./database/migrate"
+import { consoleFiles } from "./http/consoleFiles"
+import { type AppOptions, createApp } from "./http/createApp"
+import { inviteApi } from "./invites/inviteApi"
+import { lineApi } from "./lines/lineApi"
+import type { Clock } from "./live/clock"
+import { LiveHub } from "./live/liveHub"
+import { socketRoute } from "./live/socketRoute"
+import { matrixApi } from "./members/matrixApi"
+import { memberApi } from "./members/memberApi"
+import { createDatabaseLiveStorage } from "./productions/databaseLiveStorage"
+import { productionApi } from "./productions/productionApi"
+import { userApi } from "./users/userApi"
+
+export interface ServerOptions extends AppOptions {
+  databaseUrl: string
+  clock?: Clock
+  /** Another server took over the database, and this one has closed itself. */
+  onDisplaced?: (error: Error) => void
+}
+
+export interface Server extends ServerContext {
+  app: FastifyInstance
+}
+
+/**
+ * Locks and migrates the database, and returns a server that is ready for
+ * `app.listen`. `app.close` releases everything.
+ */
+export async function createServer(options: ServerOptions): Promise<Server> {
+  const { databaseUrl, clock, onDisplaced } = options
+  const app = await createApp(options)
+  const database = new Database(databaseUrl)
+  const instanceLock = new InstanceLock({
+    databaseUrl,
+    logger: app.log,
+    onLost: (error) => app.close(() => onDisplaced?.(error)),
+  })
+  app.addHook("onClose", async () => {
+    await database.close()
+    instanceLock.release()
+  })
+
+  try {
+    await instanceLock.acquire()
+    await migrateDatabase(databaseUrl)
+  } catch (error) {
+    await app.close()
+    throw error
+  }
+
+  const storage = createDatabaseLiveStorage(database)
+  const hub = new LiveHub({ storage, logger: app.log, clock })
+  const context = { database, hub }
+
+  addAdminGuard(app, context)
+  await app.register(socketRoute, { hub })
+  await app.register(crewRoutes, {
+    accounts: createDatabaseAccountService(context),
+  })
+  await app.register(userApi, context)
+  await app.register(productionApi, context)
+  await app.register(lineApi, context)
+  await app.register(memberApi, context)
+  await app.register(matrixApi, context)
+  await app.register(inviteApi, context)
+  await app.register(consoleFiles)
+  return { app, ...context }
+}

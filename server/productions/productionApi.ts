@@ -1,0 +1,85 @@
+import { productionRoutes } from "@oncans/protocol/admin"
+import { eq } from "drizzle-orm"
+import type { RoutePlugin } from "../context"
+import { productions } from "../database/schema"
+import { requireFound } from "../http/apiError"
+import { assertProductionExists, editProduction } from "./productionAccess"
+import {
+  createProduction,
+  getProduction,
+  getProductionLayout,
+  listProductions,
+} from "./productions"
+import { TEMPLATES } from "./templates"
+
+export const productionApi: RoutePlugin = (app, context, done) => {
+  const { database, hub } = context
+
+  app.route({
+    ...productionRoutes.listProductions,
+    handler: () => database.query((db) => listProductions(db)),
+  })
+
+  app.route({
+    ...productionRoutes.createProduction,
+    handler: async ({ body: { name, template } }, reply) => {
+      const production = await database.write((db) =>
+        createProduction(db, name, template && TEMPLATES[template]),
+      )
+      return reply.code(201).send(production)
+    },
+  })
+
+  app.route({
+    ...productionRoutes.getProduction,
+    handler: ({ params: { productionId } }) =>
+      database.query((db) => getProduction(db, productionId)),
+  })
+
+  app.route({
+    ...productionRoutes.updateProduction,
+    handler: ({ params: { productionId }, body: { name } }) =>
+      editProduction(context, productionId, async (db) => {
+        await db
+          .update(productions)
+          .set({ name })
+          .where(eq(productions.id, productionId))
+        return getProduction(db, productionId)
+      }),
+  })
+
+  app.route({
+    ...productionRoutes.deleteProduction,
+    handler: async ({ params: { productionId } }, reply) => {
+      await editProduction(context, productionId, (db) =>
+        db.delete(productions).where(eq(productions.id, productionId)),
+      )
+      return reply.code(204).send()
+    },
+  })
+
+  app.route({
+    ...productionRoutes.duplicateProduction,
+    handler: async ({ params: { productionId }, body: { name } }, reply) => {
+      const production = await database.write(async (db) => {
+        await assertProductionExists(db, productionId)
+        const layout = await getProductionLayout(db, productionId)
+        return createProduction(db, name, layout)
+      })
+      return reply.code(201).send(production)
+    },
+  })
+
+  app.route({
+    ...productionRoutes.listLiveMembers,
+    // The console polls this route.
+    logLevel: "warn",
+    handler: async ({ params: { productionId } }) => {
+      const production = await hub.getProduction(productionId)
+      const status = production?.getStatus()
+      return requireFound(status, "productionId", productionId).members
+    },
+  })
+
+  done()
+}
