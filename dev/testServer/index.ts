@@ -1,0 +1,5 @@
+export * from "./apiClient"
+export * from "./databaseProxy"
+export * from "./databases"
+export * from "./productionBuilder"
+export * from "./testServer"
