@@ -1,0 +1,126 @@
+import type { LoginRequest, LoginResponse, Production } from "@oncans/protocol"
+import type { JoinError } from "@/stores/join"
+import type { ClientSession } from "@/stores/session"
+import type { Invite } from "@/utils/inviteLink"
+import { getVersionMismatch } from "@/utils/protocolVersion"
+import { isLocalServer } from "@/utils/serverAddress"
+import type { ClientContext } from "../context"
+import { type Api, type ApiFailure, REQUEST_TIMEOUT_MS } from "./api"
+import { selectNetwork } from "./networkSelection"
+
+const IDEMPOTENCY_STORAGE_KEY = "redeemIdempotencyKey"
+const PROBE_INTERVAL_MS = 1000
+
+export interface Login extends LoginResponse {
+  serverUrl: string
+}
+
+type JoinResult<Success> = Success | { error: JoinError }
+
+/** The request sequences that obtain a token. Neither changes the current session. */
+interface JoinRequests {
+  logIn: (
+    serverUrl: string,
+    request: LoginRequest,
+  ) => Promise<JoinResult<{ login: Login; productions: Production[] }>>
+  redeemInvite: (
+    invite: Invite,
+  ) => Promise<JoinResult<{ session: ClientSession }>>
+}
+
+function getJoinError(
+  failure: ApiFailure,
+  errorsByStatus: Record<number, JoinError> = {},
+): JoinError {
+  if (failure === "noResponse") return "serverUnreachable"
+  if (failure === "invalidBody") return "notIntercomServer"
+  if (failure === 429) return "tooManyAttempts"
+  if (failure >= 500) return "serverUnavailable"
+  return errorsByStatus[failure] ?? "notIntercomServer"
+}
+
+const LOGIN_ERRORS = {
+  400: "wrongCredentials",
+  401: "wrongCredentials",
+} as const
+const REDEEM_ERRORS = {
+  400: "inviteLinkInvalid",
+  404: "inviteExpired",
+  410: "inviteExpired",
+} as const
+
+export function createJoinRequests(
+  context: ClientContext,
+  api: Api,
+): JoinRequests {
+  const { timers, settingsStorage, createUuid } = context.adapters
+
+  /** No secret is sent, and no invite is used up, until a compatible server has answered. */
+  async function probeServer(serverUrl: string): Promise<JoinError | null> {
+    await selectNetwork(context, serverUrl)
+    const health = await api.fetchHealth(serverUrl)
+    return health.isOk
+      ? getVersionMismatch(health.body.protocolVersion)
+      : getJoinError(health.failure)
+  }
+
+  /** On iOS, requests fail until the user has answered the local network prompt. */
+  async function probeLocalServer(
+    serverUrl: string,
+  ): Promise<JoinError | null> {
+    const deadlineMs = timers.getMonotonicMs() + REQUEST_TIMEOUT_MS
+    let error = await probeServer(serverUrl)
+    while (
+      error === "serverUnreachable" &&
+      timers.getMonotonicMs() < deadlineMs
+    ) {
+      await new Promise<void>((resolve) =>
+        timers.startTimer(resolve, PROBE_INTERVAL_MS),
+      )
+      error = await probeServer(serverUrl)
+    }
+    return error
+  }
+
+  /** The key is stored until a redeem succeeds, so a retry after a lost response repeats it. */
+  function getIdempotencyKey(): string {
+    const key = settingsStorage.getItem(IDEMPOTENCY_STORAGE_KEY) ?? createUuid()
+    settingsStorage.setItem(IDEMPOTENCY_STORAGE_KEY, key)
+    return key
+  }
+
+  return {
+    async logIn(serverUrl, request) {
+      const error = await probeServer(serverUrl)
+      if (error) return { error }
+
+      const result = await api.logIn(serverUrl, request)
+      if (!result.isOk)
+        return { error: getJoinError(result.failure, LOGIN_ERRORS) }
+
+      const login = { ...result.body, serverUrl }
+      const productions = await api.fetchProductions(login)
+      if (!productions.isOk) return { error: getJoinError(productions.failure) }
+      return { login, productions: productions.body }
+    },
+
+    async redeemInvite({ serverUrl, code }) {
+      const error = isLocalServer(serverUrl)
+        ? await probeLocalServer(serverUrl)
+        : await probeServer(serverUrl)
+      if (error) return { error }
+
+      const result = await api.redeemInvite(
+        serverUrl,
+        code,
+        getIdempotencyKey(),
+      )
+      if (!result.isOk)
+        return { error: getJoinError(result.failure, REDEEM_ERRORS) }
+
+      settingsStorage.removeItem(IDEMPOTENCY_STORAGE_KEY)
+      // The server's own idea of its address may be unreachable from this network.
+      return { session: { ...result.body, serverUrl, inviteCode: code } }
+    },
+  }
+}
