@@ -4,7 +4,7 @@ import type { AudioFailure, PermissionStatus } from "@/utils/audioStatus"
 
 export interface AudioState {
   status: "stopped" | "starting" | "running" | "interrupted" | "failed"
-  /** Not null while `status` is `failed`. */
+  /** Set while `failed`, and while `running` without the microphone (`microphoneUnavailable`). */
   failure: AudioFailure | null
   permission: PermissionStatus
   isPermissionSheetOpen: boolean
@@ -31,5 +31,9 @@ export function createAudioStore(): StoreApi<AudioState> {
 }
 
 export function selectIsCapturing(state: AudioState): boolean {
-  return state.status === "running" && state.permission === "granted"
+  return (
+    state.status === "running" &&
+    state.failure === null &&
+    state.permission === "granted"
+  )
 }

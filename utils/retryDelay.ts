@@ -1,13 +1,13 @@
 import { TOKEN_LIFETIME_MS } from "@oncans/protocol"
 
-const INITIAL_RECONNECT_DELAY_MS = 1000
-const MAX_RECONNECT_DELAY_MS = 15_000
+const INITIAL_BACKOFF_DELAY_MS = 1000
+const MAX_BACKOFF_DELAY_MS = 15_000
 export const MIN_REFRESH_DELAY_MS = 60_000
 
-export function getReconnectDelayMs(attemptIndex: number): number {
+export function getBackoffDelayMs(attemptIndex: number): number {
   return Math.min(
-    INITIAL_RECONNECT_DELAY_MS * 2 ** attemptIndex,
-    MAX_RECONNECT_DELAY_MS,
+    INITIAL_BACKOFF_DELAY_MS * 2 ** attemptIndex,
+    MAX_BACKOFF_DELAY_MS,
   )
 }
 

@@ -45,9 +45,9 @@ export function createScriptedHttp(): ScriptedHttp {
 
       const response = await (responses.get(route) ?? "networkError")
       if (response === "noResponse") {
-        await new Promise((resolve) =>
-          config.signal?.addEventListener?.("abort", resolve),
-        )
+        await new Promise((resolve) => {
+          config.signal?.addEventListener?.("abort", resolve)
+        })
       }
       if (typeof response === "string")
         throw new Error(`${route} failed with ${response}`)

@@ -1,19 +1,22 @@
 import { selectIsOnComms } from "@/stores/connection"
+import { getBackoffDelayMs } from "@/utils/retryDelay"
 import type { AudioService } from "../client"
 import type { ClientContext } from "../context"
-import type { AudioEngineEvent } from "../device/audioEngine"
+import type { AudioEngineEvent, AudioFailure } from "../device/audioEngine"
 import { createTimer } from "../timer"
 import { watchStores } from "../watchStores"
 import { playAlerts } from "./alerts"
 import { applyEngineSettings } from "./engineSettings"
 
-const FAILURE_RETRY_DELAY_MS = 2000
+/** A device is often busy for a moment, after a phone call or a route change. */
+const MAX_AUTOMATIC_RETRY_COUNT = 3
 
 /** Runs the engine for as long as the user is on comms, reconnections included. */
 export function createAudioService(context: ClientContext): AudioService {
   const { adapters, stores, events } = context
   const { audioEngine } = adapters
   const retryTimer = createTimer(adapters.timers)
+  let retryCount = 0
   /** Increases whenever the result of a pending `start` becomes obsolete. */
   let latestRevision = 0
 
@@ -21,22 +24,52 @@ export function createAudioService(context: ClientContext): AudioService {
     return selectIsOnComms(stores.connection.getState())
   }
 
+  function isMicrophoneGranted(): boolean {
+    return stores.audio.getState().permission === "granted"
+  }
+
   function discardPendingStart(): void {
     latestRevision += 1
     retryTimer.cancel()
   }
 
-  async function startAudio(): Promise<void> {
+  async function startEngine(captureEnabled: boolean): Promise<void> {
     discardPendingStart()
     const revision = latestRevision
-    stores.audio.setState({ status: "starting", failure: null })
     applyEngineSettings(context)
-
-    const failure = await audioEngine.start({
-      captureEnabled: stores.audio.getState().permission === "granted",
-    })
+    const failure = await audioEngine.start({ captureEnabled })
     if (revision !== latestRevision) return
-    stores.audio.setState({ status: failure ? "failed" : "running", failure })
+
+    if (failure === "microphoneUnavailable" && captureEnabled) {
+      // A user who cannot talk must still hear the director.
+      await startEngine(false)
+    } else if (failure) {
+      handleFailure(failure)
+    } else {
+      const isMicrophoneMissing = isMicrophoneGranted() && !captureEnabled
+      stores.audio.setState({
+        status: "running",
+        failure: isMicrophoneMissing ? "microphoneUnavailable" : null,
+      })
+      retryCount = 0
+    }
+  }
+
+  function handleFailure(failure: AudioFailure): void {
+    discardPendingStart()
+    stores.audio.setState({ status: "failed", failure })
+    if (retryCount === MAX_AUTOMATIC_RETRY_COUNT) return
+    retryTimer.start(
+      () => void startEngine(isMicrophoneGranted()),
+      getBackoffDelayMs(retryCount),
+    )
+    retryCount += 1
+  }
+
+  function startAudio(): void {
+    retryCount = 0
+    stores.audio.setState({ status: "starting", failure: null })
+    void startEngine(isMicrophoneGranted())
   }
 
   function stopAudio(): void {
@@ -46,8 +79,8 @@ export function createAudioService(context: ClientContext): AudioService {
   }
 
   function resumeAudio(): void {
-    const { status } = stores.audio.getState()
-    if (status === "interrupted" || status === "failed") void startAudio()
+    const { status, failure } = stores.audio.getState()
+    if (status === "interrupted" || failure) startAudio()
   }
 
   function handleEngineEvent(event: AudioEngineEvent): void {
@@ -57,28 +90,20 @@ export function createAudioService(context: ClientContext): AudioService {
       stores.audio.setState({ status: "interrupted", failure: null })
     } else if (event.type === "interruptionEnded") {
       resumeAudio()
-      // The phone app can hold the audio device for a moment after its call has ended.
-      retryTimer.start(resumeAudio, FAILURE_RETRY_DELAY_MS)
     } else if (event.type === "failed") {
-      discardPendingStart()
-      stores.audio.setState({ status: "failed", failure: event.failure })
+      handleFailure(event.failure)
       playAlerts(context, ["connectionLost"])
-      retryTimer.start(resumeAudio, FAILURE_RETRY_DELAY_MS)
     }
   }
 
   watchStores([stores.connection], isOnComms, (shouldRun) => {
     adapters.keepAwake.setEnabled(shouldRun)
-    if (shouldRun) void startAudio()
+    if (shouldRun) startAudio()
     else stopAudio()
   })
-  watchStores(
-    [stores.audio],
-    () => stores.audio.getState().permission === "granted",
-    () => {
-      if (isOnComms()) void startAudio()
-    },
-  )
+  watchStores([stores.audio], isMicrophoneGranted, () => {
+    if (isOnComms()) startAudio()
+  })
   events.on("audioEngineEvent", handleEngineEvent)
   events.on("foregroundChanged", (isForeground) => {
     if (isForeground) resumeAudio()

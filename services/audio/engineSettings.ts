@@ -1,5 +1,6 @@
 import type { Stores } from "@/stores/createStores"
 import { selectIsMicrophoneOpen } from "@/stores/talk"
+import { chooseRoute } from "@/utils/audioRoute"
 import { getLineGain } from "@/utils/playbackGain"
 import type { ClientContext } from "../context"
 import type { CaptureSettings } from "../device/audioEngine"
@@ -31,8 +32,19 @@ function getLineGains(stores: Stores): Record<string, number> {
   )
 }
 
+/** Comms must never play aloud on set because the system changed the route. */
+function isSpeakerUnintended(stores: Stores): boolean {
+  const { activeRoute, availableRoutes, isHeadsetDropped } =
+    stores.audio.getState()
+  if (activeRoute !== "speaker") return false
+  const { route } = stores.settings.getState().audio
+  return (
+    isHeadsetDropped || chooseRoute(null, route, availableRoutes) !== "speaker"
+  )
+}
+
 function isPlaybackMuted(stores: Stores): boolean {
-  if (stores.audio.getState().isHeadsetDropped) return true
+  if (isSpeakerUnintended(stores)) return true
   return (
     stores.settings.getState().audio.muteHeadsetWhileTalking &&
     selectIsMicrophoneOpen(stores.talk.getState())

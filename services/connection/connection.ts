@@ -4,7 +4,7 @@ import {
   type ServerMessage,
 } from "@oncans/protocol"
 import type { ConnectionStatus } from "@/stores/connection"
-import { getReconnectDelayMs } from "@/utils/retryDelay"
+import { getBackoffDelayMs } from "@/utils/retryDelay"
 import type { ConnectionService } from "../client"
 import type { ClientContext } from "../context"
 import type { NetworkState } from "../device/deviceAdapters"
@@ -70,7 +70,7 @@ export function createConnection(
 
   function scheduleReconnect(): void {
     closeSocket("reconnecting")
-    retryTimer.start(openSocket, getReconnectDelayMs(attemptIndex))
+    retryTimer.start(openSocket, getBackoffDelayMs(attemptIndex))
     attemptIndex += 1
   }
 

@@ -10,7 +10,7 @@ import { selectNetwork, selectSessionNetwork } from "./networkSelection"
 
 /** The only writer of the session store and of the stored sign-in. */
 export interface SessionManager {
-  /** Opens the stored session, unless `signal` is aborted while it is read. */
+  /** Opens the stored session. After `signal` aborts, sessions are stored but not opened. */
   restoreSession: (signal: AbortSignal) => Promise<void>
   /** Replaces the current session, if there is one. */
   beginSession: (session: ClientSession) => Promise<void>
@@ -30,6 +30,7 @@ export function createSessionManager(
   const storage = createSessionStorage(adapters.tokenStorage)
   const refreshTimer = createTimer(adapters.timers)
   const pendingRefreshes = new Map<string, Promise<boolean>>()
+  let stopSignal: AbortSignal | null = null
 
   function getSession(): ClientSession | null {
     return stores.session.getState().session
@@ -123,6 +124,7 @@ export function createSessionManager(
 
   return {
     async restoreSession(signal) {
+      stopSignal = signal
       const session = await storage.readSession()
       if (session) await selectNetwork(context, session.serverUrl)
       if (signal.aborted) return
@@ -132,7 +134,7 @@ export function createSessionManager(
     async beginSession(session) {
       const previousSession = getSession()
       deleteProductionCache(adapters.settingsStorage)
-      openSession(session)
+      if (!stopSignal?.aborted) openSession(session)
       if (previousSession && previousSession.token !== session.token) {
         void revokeToken(previousSession)
       }

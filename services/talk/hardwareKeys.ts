@@ -8,8 +8,6 @@ import type { TalkController } from "./talkController"
 
 /** Android can lose a key-up, which would leave the microphone open. */
 const MAX_VOLUME_KEY_HOLD_MS = 60_000
-/** A key-down that follows another this closely, with no key-up between, is an auto-repeat. */
-const MAX_KEY_REPEAT_INTERVAL_MS = 2000
 
 /** Turns the volume keys and the headset button into key state, or counts them in a key test. */
 export function followHardwareKeys(
@@ -20,8 +18,7 @@ export function followHardwareKeys(
   const holdTimer = createTimer(adapters.timers)
   /** Fixed at key-down, since the last-used line can change during the hold. */
   let heldLineId: string | null = null
-  /** -Infinity while the key is up. */
-  let lastKeyDownMs = -Infinity
+  let isVolumeKeyDown = false
 
   function getTalkLineId(): string | null {
     const { hardwarePtt } = stores.settings.getState().audio
@@ -55,9 +52,8 @@ export function followHardwareKeys(
 
   function handleKeyDown(timestampMs: number): void {
     // An auto-repeat is not a new press, so it must not reopen talk that was ended.
-    const isRepeat = timestampMs - lastKeyDownMs <= MAX_KEY_REPEAT_INTERVAL_MS
-    lastKeyDownMs = timestampMs
-    if (isRepeat) return
+    if (isVolumeKeyDown) return
+    isVolumeKeyDown = true
 
     const { keyTest } = stores.controls.getState()
     if (keyTest) {
@@ -69,7 +65,6 @@ export function followHardwareKeys(
       return
     }
 
-    cancelHold()
     heldLineId = getTalkLineId()
     if (heldLineId === null) return
     controller.pressKey({ keyId: heldLineId, source: "volumeKey", timestampMs })
@@ -77,7 +72,7 @@ export function followHardwareKeys(
   }
 
   function handleKeyUp(timestampMs: number): void {
-    lastKeyDownMs = -Infinity
+    isVolumeKeyDown = false
     const { keyTest } = stores.controls.getState()
     if (keyTest)
       stores.controls.setState({
@@ -126,8 +121,10 @@ export function followHardwareKeys(
     areKeysEnabled,
     (isEnabled) => {
       adapters.audioEngine.setHardwareKeysEnabled(isEnabled)
-      // Disabled keys report no key-up.
-      if (!isEnabled) cancelHold()
+      if (isEnabled) return
+      // Disabled keys may report no key-up.
+      isVolumeKeyDown = false
+      cancelHold()
     },
   )
 }
