@@ -1,7 +1,6 @@
-import { tokenResponseSchema } from "@oncans/protocol"
-import axios from "axios"
 import type { ClientOptions } from "ws"
 import type { SeededMember } from "../seed/seedProduction"
+import { logIn, redeemInvite } from "../testServer/apiClient"
 import { SocketClient } from "./socketClient"
 
 export interface SocketCredentials {
@@ -15,11 +14,9 @@ export async function signInMember(
   serverUrl: string,
   { productionId, account, invite }: SeededMember,
 ): Promise<SocketCredentials> {
-  const options = { baseURL: serverUrl, proxy: false } as const
-  const response = account
-    ? await axios.post("/auth/login", account, options)
-    : await axios.post("/invites/redeem", { code: invite.code }, options)
-  const { token } = tokenResponseSchema.parse(response.data)
+  const { token } = account
+    ? await logIn(serverUrl, account)
+    : await redeemInvite(serverUrl, invite.code)
   return { serverUrl, productionId, token }
 }
 
