@@ -1,13 +1,18 @@
 import type { FastifyPluginCallbackZod } from "fastify-type-provider-zod"
 import type { Connection, Database } from "./database/database"
+import { createId } from "./database/ids"
 import type { LiveHub } from "./live/liveHub"
 
 export interface ServerContext {
   database: Database
   hub: LiveHub
+  /** Changes at each `commitChanges`. The console polls it to know when to refetch. */
+  revision: { current: string }
 }
 
-export type RoutePlugin = FastifyPluginCallbackZod<ServerContext>
+export type RoutePlugin<Options = unknown> = FastifyPluginCallbackZod<
+  ServerContext & Options
+>
 
 /** What a transaction changed that connected phones must learn of. */
 export interface LiveChanges {
@@ -16,9 +21,10 @@ export interface LiveChanges {
 }
 
 async function publishChanges(
-  hub: LiveHub,
+  { hub, revision }: ServerContext,
   { revokedSessionIds, productionIds }: LiveChanges,
 ): Promise<void> {
+  revision.current = createId()
   // Revocation comes first, so that those sockets close with 4401 and not 4403.
   hub.revokeSessions(revokedSessionIds)
   await Promise.all(productionIds.map((id) => hub.reloadProduction(id)))
@@ -26,12 +32,12 @@ async function publishChanges(
 
 /** Runs `work` in a write transaction, then applies what it recorded in `changes` to the hub. */
 export async function commitChanges<Result>(
-  { database, hub }: ServerContext,
+  context: ServerContext,
   work: (db: Connection, changes: LiveChanges) => Promise<Result>,
 ): Promise<Result> {
   const changes: LiveChanges = { revokedSessionIds: [], productionIds: [] }
   let isCommitSent = false
-  const result = await database
+  const result = await context.database
     .write(async (db) => {
       const workResult = await work(db, changes)
       isCommitSent = true
@@ -39,9 +45,9 @@ export async function commitChanges<Result>(
     })
     .catch((error: unknown) => {
       // A commit whose response was lost may still have taken effect.
-      if (isCommitSent) void publishChanges(hub, changes)
+      if (isCommitSent) void publishChanges(context, changes)
       throw error
     })
-  await publishChanges(hub, changes)
+  await publishChanges(context, changes)
   return result
 }

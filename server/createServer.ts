@@ -3,24 +3,30 @@ import { addAdminGuard } from "./auth/adminGuard"
 import type { ServerContext } from "./context"
 import { crewRoutes } from "./crew/crewRoutes"
 import { createDatabaseAccountService } from "./crew/databaseAccountService"
+import { crewImportApi } from "./crewImport/crewImportApi"
 import { Database } from "./database/database"
+import { createId } from "./database/ids"
 import { InstanceLock } from "./database/instanceLock"
 import { migrateDatabase } from "./database/migrate"
 import { consoleFiles } from "./http/consoleFiles"
 import { type AppOptions, createApp } from "./http/createApp"
+import { addOpenApi } from "./http/openApi"
 import { inviteApi } from "./invites/inviteApi"
 import { lineApi } from "./lines/lineApi"
-import type { Clock } from "./live/clock"
+import { type Clock, systemClock } from "./live/clock"
 import { LiveHub } from "./live/liveHub"
 import { socketRoute } from "./live/socketRoute"
 import { matrixApi } from "./members/matrixApi"
 import { memberApi } from "./members/memberApi"
+import { metricsApi } from "./metrics/metricsApi"
 import { createDatabaseLiveStorage } from "./productions/databaseLiveStorage"
 import { productionApi } from "./productions/productionApi"
+import { schedulePurge } from "./purge"
 import { userApi } from "./users/userApi"
 
 export interface ServerOptions extends AppOptions {
   databaseUrl: string
+  metricsToken?: string
   clock?: Clock
   /** Another server took over the database, and this one has closed itself. */
   onDisplaced?: (error: Error) => void
@@ -35,7 +41,12 @@ export interface Server extends ServerContext {
  * `app.listen`. `app.close` releases everything.
  */
 export async function createServer(options: ServerOptions): Promise<Server> {
-  const { databaseUrl, clock, onDisplaced } = options
+  const {
+    databaseUrl,
+    metricsToken,
+    clock = systemClock,
+    onDisplaced,
+  } = options
   const app = await createApp(options)
   const database = new Database(databaseUrl)
   const instanceLock = new InstanceLock({
@@ -58,8 +69,10 @@ export async function createServer(options: ServerOptions): Promise<Server> {
 
   const storage = createDatabaseLiveStorage(database)
   const hub = new LiveHub({ storage, logger: app.log, clock })
-  const context = { database, hub }
+  const context = { database, hub, revision: { current: createId() } }
 
+  schedulePurge(app, context, clock)
+  await addOpenApi(app)
   addAdminGuard(app, context)
   await app.register(socketRoute, { hub })
   await app.register(crewRoutes, {
@@ -71,6 +84,8 @@ export async function createServer(options: ServerOptions): Promise<Server> {
   await app.register(memberApi, context)
   await app.register(matrixApi, context)
   await app.register(inviteApi, context)
+  await app.register(crewImportApi, context)
+  await app.register(metricsApi, { ...context, metricsToken })
   await app.register(consoleFiles)
   return { app, ...context }
 }

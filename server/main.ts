@@ -18,6 +18,7 @@ async function runServer(): Promise<void> {
     publicUrl: environment.PUBLIC_URL,
     tls: loadTlsFiles(environment),
     trustProxy: environment.TRUST_PROXY,
+    metricsToken: environment.METRICS_TOKEN,
     onDisplaced: exitWithError,
   })
 

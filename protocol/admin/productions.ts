@@ -35,6 +35,14 @@ export const liveMemberSchema = memberSchema.extend({
 export type LiveMember = z.infer<typeof liveMemberSchema>
 
 export const productionRoutes = {
+  getRevision: {
+    method: "GET",
+    url: "/admin/revision",
+    schema: {
+      summary: "Get a value that changes whenever stored set-up changes",
+      response: { 200: z.object({ revision: z.string() }) },
+    },
+  },
   listProductions: {
     method: "GET",
     url: "/admin/productions",

@@ -19,7 +19,8 @@ export interface AdminRoute {
 
 export type AdminRoutes = Record<string, AdminRoute>
 
-export const NO_CONTENT = { 204: z.void() }
+/** The OpenAPI generator reads the type "null" as an empty body. */
+export const NO_CONTENT = { 204: z.void().meta({ type: "null" }) }
 
 /** The `params` and `body` that a route takes. */
 export type RouteInput<Route extends AdminRoute> = {

@@ -8,11 +8,13 @@ import {
   sessionSchema,
   tokenResponseSchema,
 } from "@oncans/protocol"
+import { NO_CONTENT } from "@oncans/protocol/admin"
 import type { FastifyRequest } from "fastify"
 import type { FastifyPluginCallbackZod } from "fastify-type-provider-zod"
 import * as z from "zod"
 import { ApiError } from "../http/apiError"
 import { findBearerToken, resolveBearerToken } from "../http/bearerToken"
+import { POLLED_ROUTE_LOG_LEVEL } from "../http/logger"
 import { getServerUrl } from "../http/serverAddresses"
 import type { AccountService, InviteRefusal } from "./accountService"
 import { FailureLimiter } from "./failureLimiter"
@@ -38,8 +40,7 @@ export const crewRoutes: FastifyPluginCallbackZod<{
   }
 
   app.get("/health", {
-    // Proxies and monitors poll this route.
-    logLevel: "warn",
+    logLevel: POLLED_ROUTE_LOG_LEVEL,
     schema: {
       summary: "Get the protocol version and the database's state",
       security: [],
@@ -78,7 +79,7 @@ export const crewRoutes: FastifyPluginCallbackZod<{
   })
 
   app.post("/auth/logout", {
-    schema: { summary: "Revoke the token", response: { 204: z.void() } },
+    schema: { summary: "Revoke the token", response: NO_CONTENT },
     handler: async (request, reply) => {
       const token = findBearerToken(request)
       if (token !== undefined) await accounts.logOut(token)
@@ -100,7 +101,7 @@ export const crewRoutes: FastifyPluginCallbackZod<{
   })
 
   app.delete("/me", {
-    schema: { summary: "Erase the user", response: { 204: z.void() } },
+    schema: { summary: "Erase the user", response: NO_CONTENT },
     handler: async (request, reply) => {
       await accounts.deleteUser(await getUserId(request))
       return reply.code(204).send()

@@ -18,19 +18,19 @@ export interface AppOptions {
   logger?: FastifyBaseLogger
   publicUrl?: string
   tls?: { cert: Buffer; key: Buffer }
-  /** The proxy addresses whose `X-Forwarded-*` headers count; true for any. */
+  /** The proxy addresses whose `X-Forwarded-*` headers count; true for the direct peer. */
   trustProxy?: boolean | string[]
 }
 
 /** Many clients send a Content-Type with no body, which Fastify would refuse. */
 const ignoreContentTypeWithoutBody: onRequestHookHandler = (
-  { raw: { headers } },
+  { raw: { headers }, routeOptions },
   _reply,
   done,
 ) => {
   const hasBody =
     "transfer-encoding" in headers || Number(headers["content-length"]) > 0
-  if (!hasBody) delete headers["content-type"]
+  if (!hasBody && !routeOptions.schema?.body) delete headers["content-type"]
   done()
 }
 
@@ -44,10 +44,14 @@ const disableCaching: onRequestHookHandler = (_request, reply, done) => {
 export async function createApp(
   options: AppOptions = {},
 ): Promise<FastifyInstance> {
-  const app = fastify({
+  const app: FastifyInstance = fastify({
     loggerInstance: options.logger,
     https: options.tls ?? null,
-    trustProxy: options.trustProxy,
+    // Fastify's `true` would also believe the addresses that a client itself sends.
+    trustProxy:
+      options.trustProxy === true
+        ? (_address, hopIndex) => hopIndex === 0
+        : options.trustProxy,
     bodyLimit: MAX_HTTP_BODY_BYTES,
     // A feed is a request that never ends by itself.
     forceCloseConnections: true,

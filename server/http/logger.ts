@@ -7,6 +7,9 @@ import {
   stdSerializers,
 } from "pino"
 
+/** Keeps successful requests out of the log, for routes that clients poll. */
+export const POLLED_ROUTE_LOG_LEVEL = "warn"
+
 /** Logs the route pattern, because a URL can contain a token or an invite code. */
 function serializeRequest(request: FastifyRequest): object {
   return {

@@ -4,7 +4,7 @@ import {
   createInvitePageUrl,
   inviteRoutes,
 } from "@oncans/protocol/admin"
-import type { RoutePlugin } from "../context"
+import { commitChanges, type RoutePlugin } from "../context"
 import { requireFound } from "../http/apiError"
 import { getServerUrl, listServerAddresses } from "../http/serverAddresses"
 import { readProduction } from "../productions/productionAccess"
@@ -55,7 +55,7 @@ export const inviteApi: RoutePlugin = (app, context, done) => {
     handler: async (request, reply) => {
       const { params, body } = request
       const serverUrl = getServerUrl(request)
-      const invites = await database.write((db) =>
+      const invites = await commitChanges(context, (db) =>
         createInvites(db, params.productionId, [body]),
       )
       const invite = requireFound(invites[0], "memberId", body.memberId)
@@ -73,7 +73,7 @@ export const inviteApi: RoutePlugin = (app, context, done) => {
         singleUse: true,
         expiresAt,
       }))
-      const invites = await database.write((db) =>
+      const invites = await commitChanges(context, (db) =>
         createInvites(db, request.params.productionId, inviteRequests),
       )
       reply.code(201)
@@ -96,7 +96,7 @@ export const inviteApi: RoutePlugin = (app, context, done) => {
     ...inviteRoutes.updateInvite,
     handler: async (request) => {
       const { productionId, inviteId } = request.params
-      const updatedInvite = await database.write(async (db) => {
+      const updatedInvite = await commitChanges(context, async (db) => {
         const invite = await getInvite(db, productionId, inviteId)
         return updateInvite(db, invite, request.body)
       })
@@ -107,7 +107,7 @@ export const inviteApi: RoutePlugin = (app, context, done) => {
   app.route({
     ...inviteRoutes.revokeInvite,
     handler: async ({ params: { productionId, inviteId } }, reply) => {
-      await database.write(async (db) =>
+      await commitChanges(context, async (db) =>
         revokeInvite(db, await getInvite(db, productionId, inviteId)),
       )
       return reply.code(204).send()

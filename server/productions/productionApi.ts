@@ -1,8 +1,9 @@
 import { productionRoutes } from "@oncans/protocol/admin"
 import { eq } from "drizzle-orm"
-import type { RoutePlugin } from "../context"
+import { commitChanges, type RoutePlugin } from "../context"
 import { productions } from "../database/schema"
 import { requireFound } from "../http/apiError"
+import { POLLED_ROUTE_LOG_LEVEL } from "../http/logger"
 import { assertProductionExists, editProduction } from "./productionAccess"
 import {
   createProduction,
@@ -13,7 +14,13 @@ import {
 import { TEMPLATES } from "./templates"
 
 export const productionApi: RoutePlugin = (app, context, done) => {
-  const { database, hub } = context
+  const { database, hub, revision } = context
+
+  app.route({
+    ...productionRoutes.getRevision,
+    logLevel: POLLED_ROUTE_LOG_LEVEL,
+    handler: () => ({ revision: revision.current }),
+  })
 
   app.route({
     ...productionRoutes.listProductions,
@@ -23,7 +30,7 @@ export const productionApi: RoutePlugin = (app, context, done) => {
   app.route({
     ...productionRoutes.createProduction,
     handler: async ({ body: { name, template } }, reply) => {
-      const production = await database.write((db) =>
+      const production = await commitChanges(context, (db) =>
         createProduction(db, name, template && TEMPLATES[template]),
       )
       return reply.code(201).send(production)
@@ -61,7 +68,7 @@ export const productionApi: RoutePlugin = (app, context, done) => {
   app.route({
     ...productionRoutes.duplicateProduction,
     handler: async ({ params: { productionId }, body: { name } }, reply) => {
-      const production = await database.write(async (db) => {
+      const production = await commitChanges(context, async (db) => {
         await assertProductionExists(db, productionId)
         const layout = await getProductionLayout(db, productionId)
         return createProduction(db, name, layout)
@@ -72,8 +79,7 @@ export const productionApi: RoutePlugin = (app, context, done) => {
 
   app.route({
     ...productionRoutes.listLiveMembers,
-    // The console polls this route.
-    logLevel: "warn",
+    logLevel: POLLED_ROUTE_LOG_LEVEL,
     handler: async ({ params: { productionId } }) => {
       const production = await hub.getProduction(productionId)
       const status = production?.getStatus()

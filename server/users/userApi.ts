@@ -58,7 +58,7 @@ export const userApi: RoutePlugin = (app, context, done) => {
     handler: async ({ body }, reply) => {
       const { email, password, displayName, isAdmin = false } = body
       const passwordHash = await hashPassword(password)
-      const account = await database.write((db) =>
+      const account = await commitChanges(context, (db) =>
         createAccount(db, { email, passwordHash, displayName, isAdmin }),
       )
       return reply.code(201).send(toAdminUser(account))
