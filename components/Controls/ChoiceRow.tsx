@@ -1,0 +1,24 @@
+import type { ReactNode } from "react"
+import { StyleSheet, View } from "react-native"
+import { SPACE } from "@/utils/theme"
+import { AppText } from "./AppText"
+import {
+  SegmentedControl,
+  type SegmentedControlProps,
+} from "./SegmentedControl"
+
+/** A segmented control under its visible label. */
+export function ChoiceRow<Value extends string>(
+  props: SegmentedControlProps<Value>,
+): ReactNode {
+  return (
+    <View style={styles.row}>
+      <AppText>{props.label}</AppText>
+      <SegmentedControl {...props} />
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  row: { gap: SPACE.sm, paddingTop: SPACE.sm, paddingBottom: SPACE.md },
+})

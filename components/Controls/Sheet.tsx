@@ -1,0 +1,66 @@
+import { TrueSheet } from "@lodev09/react-native-true-sheet"
+import { type ReactNode, useLayoutEffect, useRef } from "react"
+import { ScrollView, StyleSheet } from "react-native"
+import { CORNER, MAX_CONTENT_WIDTH, SPACE, useAppTheme } from "@/utils/theme"
+import { AppText } from "./AppText"
+
+interface SheetProps {
+  title: string
+  /** Called after the user has dismissed the sheet. The parent must then unmount it. */
+  onDismiss: () => void
+  children: ReactNode
+}
+
+/**
+ * A native bottom sheet that is presented for as long as it is mounted. A flow with
+ * several steps changes the content of one sheet, since iOS presents one at a time.
+ */
+export function Sheet({ title, onDismiss, children }: SheetProps): ReactNode {
+  const { colors } = useAppTheme()
+  const sheetRef = useRef<TrueSheet>(null)
+  const scrollViewRef = useRef<ScrollView>(null)
+  const isDismissedRef = useRef(false)
+
+  // iOS leaves an unmounted sheet on screen unless it is dismissed first.
+  useLayoutEffect(() => {
+    const sheet = sheetRef.current
+    return () => {
+      // dismiss() rejects if the native view is already gone, which is the intended result.
+      if (!isDismissedRef.current) sheet?.dismiss().catch(() => undefined)
+    }
+  }, [])
+
+  function handleDidDismiss(): void {
+    isDismissedRef.current = true
+    onDismiss()
+  }
+
+  return (
+    <TrueSheet
+      ref={sheetRef}
+      scrollableRef={scrollViewRef}
+      detents={["auto"]}
+      initialDetentIndex={0}
+      cornerRadius={CORNER.xl}
+      maxContentWidth={MAX_CONTENT_WIDTH}
+      backgroundColor={colors.surfaceContainer}
+      accessibilityOptions={{ paneTitle: title }}
+      onDidDismiss={handleDidDismiss}
+    >
+      <ScrollView
+        ref={scrollViewRef}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+      >
+        <AppText variant="headline" role="heading">
+          {title}
+        </AppText>
+        {children}
+      </ScrollView>
+    </TrueSheet>
+  )
+}
+
+const styles = StyleSheet.create({
+  content: { gap: SPACE.lg, padding: SPACE.xl, paddingTop: SPACE.xxl },
+})

@@ -1,0 +1,52 @@
+import type { ReactNode } from "react"
+import { AccessibilityInfo, StyleSheet, View } from "react-native"
+import { useSafeAreaInsets } from "react-native-safe-area-context"
+import Toast, { type ToastConfig } from "react-native-toast-message"
+import { CORNER, MAX_CONTENT_WIDTH, SPACE, useAppTheme } from "@/utils/theme"
+import { AppText } from "./AppText"
+
+const TOAST_DURATION_MS = 2500
+/** Clears the tab bar and the open-microphone strip. */
+const BOTTOM_OFFSET = 116
+
+const TOAST_CONFIG: ToastConfig = {
+  info: ({ text1 }) => <ToastBody message={text1} />,
+}
+
+export function showToast(message: string): void {
+  Toast.show({ type: "info", text1: message })
+  AccessibilityInfo.announceForAccessibility(message)
+}
+
+export function ToastHost(): ReactNode {
+  const insets = useSafeAreaInsets()
+  return (
+    <Toast
+      config={TOAST_CONFIG}
+      position="bottom"
+      bottomOffset={insets.bottom + BOTTOM_OFFSET}
+      visibilityTime={TOAST_DURATION_MS}
+    />
+  )
+}
+
+function ToastBody({ message }: { message?: string }): ReactNode {
+  const { colors } = useAppTheme()
+  return (
+    <View style={[styles.toast, { backgroundColor: colors.primary }]}>
+      <AppText variant="label" color="onPrimary">
+        {message}
+      </AppText>
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  toast: {
+    maxWidth: MAX_CONTENT_WIDTH,
+    marginHorizontal: SPACE.xl,
+    paddingHorizontal: SPACE.lg,
+    paddingVertical: SPACE.md,
+    borderRadius: CORNER.md,
+  },
+})
