@@ -1,0 +1,113 @@
+import type { Line } from "@oncans/protocol"
+import type { ReactNode } from "react"
+import { StyleSheet, View } from "react-native"
+import type { SharedValue } from "react-native-reanimated"
+import type { AudioLevels } from "@/services/device/audioEngine"
+import {
+  type ColorRole,
+  CORNER,
+  MIN_TARGET_SIZE,
+  OUTLINE_WIDTH,
+  SPACE,
+  useAppTheme,
+} from "@/utils/theme"
+import { FixedText } from "../Controls/AppText"
+import { LevelMeter } from "../Controls/LevelMeter"
+import { CallSignalFlash } from "./CallSignalFlash"
+import { CallSignalKey } from "./CallSignalKey"
+import { ListenKey } from "./ListenKey"
+import { TalkKey } from "./TalkKey"
+import { type LineActivity, useLineActivity } from "./useLineActivity"
+
+const METER_PROPS = { floorDb: -60, segmentCount: 16, height: 5 }
+const TILE_PADDING = 6
+
+const ACTIVITY_COLORS: Record<
+  LineActivity["kind"],
+  { outline: ColorRole; caption: ColorRole }
+> = {
+  called: { outline: "onSurface", caption: "onSurface" },
+  talking: { outline: "talk", caption: "talkAccent" },
+  live: { outline: "listen", caption: "listen" },
+  quiet: { outline: "outlineVariant", caption: "onSurfaceVariant" },
+}
+
+interface LineTileProps {
+  line: Line
+  levels: SharedValue<AudioLevels>
+  /** Whether the tile is high enough for a name on two lines. */
+  canWrapName: boolean
+}
+
+export function LineTile({
+  line,
+  levels,
+  canWrapName,
+}: LineTileProps): ReactNode {
+  const { colors } = useAppTheme()
+  const { kind, caption, isTransmitting } = useLineActivity(line)
+  const activityColors = ACTIVITY_COLORS[kind]
+
+  return (
+    <View
+      testID={`tile-${line.id}`}
+      style={[
+        styles.tile,
+        {
+          backgroundColor: colors.surfaceContainer,
+          borderColor: colors[activityColors.outline],
+        },
+      ]}
+    >
+      {kind === "called" && (
+        <CallSignalFlash announcement={`${line.name}, ${caption}`} />
+      )}
+      <View style={styles.heading}>
+        <View accessible style={styles.names}>
+          <FixedText variant="title" numberOfLines={canWrapName ? 2 : 1}>
+            {line.name}
+          </FixedText>
+          <FixedText
+            variant={kind === "quiet" ? "caption" : "captionStrong"}
+            color={activityColors.caption}
+          >
+            {caption}
+          </FixedText>
+        </View>
+        {line.canTalk && <CallSignalKey line={line} />}
+      </View>
+      <View style={styles.meter}>
+        <LevelMeter
+          {...METER_PROPS}
+          levels={levels}
+          lineId={isTransmitting ? null : line.id}
+          color={isTransmitting ? "talk" : "listen"}
+        />
+      </View>
+      <View style={styles.keys}>
+        {line.canTalk && (
+          <TalkKey line={line} isTransmitting={isTransmitting} />
+        )}
+        {line.canListen && <ListenKey line={line} />}
+      </View>
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  tile: { flex: 1, borderWidth: OUTLINE_WIDTH, borderRadius: CORNER.lg },
+  heading: {
+    minHeight: MIN_TARGET_SIZE,
+    flexDirection: "row",
+    paddingStart: SPACE.sm,
+  },
+  names: { flex: 1, paddingTop: 5, paddingBottom: 2 },
+  meter: { paddingHorizontal: SPACE.sm },
+  keys: {
+    flex: 1,
+    flexDirection: "row",
+    gap: SPACE.xs,
+    padding: TILE_PADDING,
+    paddingTop: 5,
+  },
+})
