@@ -38,7 +38,6 @@ export class FakeAudioEngine implements AudioEngine {
   notification: StatusNotification | null = null
   readonly talkTargetHistory: (readonly string[])[] = []
   readonly playedTones: (readonly Tone[])[] = []
-  readonly requestedRoutes: AudioRoute[] = []
 
   private readonly listeners = createListenerSet<AudioEngineEvent>()
   private systemVolume = 0.5
@@ -81,7 +80,6 @@ export class FakeAudioEngine implements AudioEngine {
   }
 
   selectRoute(route: AudioRoute): void {
-    this.requestedRoutes.push(route)
     if (!this.confirmsRoutes) return
     this.activeRoute = route
     void Promise.resolve().then(() => this.reportRoutes())

@@ -43,7 +43,7 @@ export class ScriptedServer {
   ) {
     this.adapters = adapters
     this.production = { role, lines, members }
-    this.setDefaultResponses()
+    this.resetResponses()
   }
 
   getSocket(): ScriptedSocket {
@@ -113,7 +113,8 @@ export class ScriptedServer {
     }
   }
 
-  private setDefaultResponses(): void {
+  /** Makes every request succeed. */
+  resetResponses(): void {
     const { http, timers } = this.adapters
     const expiresAt = new Date(
       timers.getEpochMs() + TOKEN_LIFETIME_MS,

@@ -133,6 +133,8 @@ export function createSessionManager(
     },
     async beginSession(session) {
       const previousSession = getSession()
+      // A new invite for the same member revokes the previous session first.
+      stores.join.setState({ error: null })
       deleteProductionCache(adapters.settingsStorage)
       if (!stopSignal?.aborted) openSession(session)
       if (previousSession && previousSession.token !== session.token) {

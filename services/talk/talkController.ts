@@ -21,6 +21,7 @@ import {
 } from "@/utils/talk/talkKeys"
 import type { SendMessage } from "../connection/connection"
 import type { ClientContext } from "../context"
+import { watchStores } from "../watchStores"
 import { createTalkPublisher } from "./talkPublisher"
 import { canCallMember, canTransmit, hasTalkRight } from "./talkRights"
 
@@ -100,12 +101,15 @@ export function createTalkController(
     updateKeys(() => IDLE_KEY_STATE)
   }
 
-  for (const store of [
-    stores.connection,
-    stores.audio,
-    stores.production,
-    stores.roster,
-  ]) {
+  watchStores(
+    [stores.connection, stores.audio],
+    () => canTransmit(stores),
+    (isPossible) => {
+      if (!isPossible) endAllTalk()
+    },
+  )
+  // Either store can withdraw a right or a callee.
+  for (const store of [stores.production, stores.roster]) {
     store.subscribe(() => updateKeys((state) => state))
   }
   stores.production.subscribe(updateHardwareLine)

@@ -1,0 +1,120 @@
+import { describe, expect, it } from "vitest"
+import { SAMPLE_LINES } from "@/dev/fakes/sampleProduction"
+import { createScriptedClient } from "@/dev/fakes/scriptedClient"
+import {
+  createClientWithSettings,
+  getMode,
+  getTargets,
+  pressVolumeKey,
+  releaseVolumeKey,
+  tapKey,
+} from "../../__tests__/support/actions"
+
+function createHardwareClient(options = {}) {
+  return createClientWithSettings({ hardwarePtt: true }, options)
+}
+
+describe("the volume keys", () => {
+  it("are left to the system by default", async () => {
+    const { adapters } = await createScriptedClient()
+
+    expect(adapters.audioEngine.areHardwareKeysEnabled).toBe(false)
+  })
+
+  it("are returned to the system on leaving comms", async () => {
+    const { client, adapters } = await createHardwareClient()
+
+    client.connection.leaveComms()
+
+    expect(adapters.audioEngine.areHardwareKeysEnabled).toBe(false)
+  })
+
+  it("show on the on-screen key of the first talkable line", async () => {
+    const phone = await createHardwareClient({
+      lines: SAMPLE_LINES.toReversed(),
+    })
+
+    pressVolumeKey(phone)
+
+    expect(getMode(phone, "floor")).toBe("holding")
+  })
+
+  it("act on the last-used line", async () => {
+    const phone = await createHardwareClient()
+    tapKey(phone, "floor")
+
+    pressVolumeKey(phone)
+
+    expect(getTargets(phone)).toEqual(["floor"])
+  })
+
+  it("latch on a double-tap", async () => {
+    const phone = await createHardwareClient()
+
+    pressVolumeKey(phone)
+    releaseVolumeKey(phone)
+    pressVolumeKey(phone)
+    releaseVolumeKey(phone)
+
+    expect(getMode(phone, "cameras")).toBe("latched")
+  })
+
+  it("keep talk open after a touch on the same key is released", async () => {
+    const phone = await createHardwareClient()
+    pressVolumeKey(phone)
+
+    tapKey(phone, "cameras")
+
+    expect(getTargets(phone)).toEqual(["cameras"])
+  })
+
+  it("work while the touch lock is on", async () => {
+    const phone = await createHardwareClient()
+    phone.client.controls.setTouchLocked(true)
+
+    pressVolumeKey(phone)
+
+    expect(getTargets(phone)).toEqual(["cameras"])
+  })
+
+  it("end a hold after 60 s with a beep", async () => {
+    const phone = await createHardwareClient()
+    pressVolumeKey(phone)
+    phone.server.advanceTime(59_999)
+    expect(getTargets(phone)).toEqual(["cameras"])
+
+    phone.server.advanceTime(1)
+
+    expect(getTargets(phone)).toEqual([])
+    expect(phone.adapters.audioEngine.playedTones).toHaveLength(1)
+  })
+
+  it("do not reopen cleared talk on an auto-repeat", async () => {
+    const phone = await createHardwareClient()
+    pressVolumeKey(phone)
+    phone.client.talk.endAllTalk()
+
+    pressVolumeKey(phone)
+
+    expect(getTargets(phone)).toEqual([])
+  })
+
+  it("end a hold when hardwarePtt is turned off", async () => {
+    const phone = await createHardwareClient()
+    pressVolumeKey(phone)
+
+    phone.client.settings.updateAudio({ hardwarePtt: false })
+
+    expect(getTargets(phone)).toEqual([])
+  })
+})
+
+it("toggles the latch with the headset button", async () => {
+  const phone = await createHardwareClient()
+
+  phone.adapters.audioEngine.emitEvent({ type: "headsetButton" })
+  expect(getMode(phone, "cameras")).toBe("latched")
+  phone.adapters.audioEngine.emitEvent({ type: "headsetButton" })
+
+  expect(getMode(phone, "cameras")).toBe("idle")
+})
