@@ -1,4 +1,5 @@
 import { decodeAudioFrame, encodeAudioFrame } from "@oncans/protocol"
+import axios from "axios"
 import { expect, onTestFinished } from "vitest"
 import { createFakeAdapters } from "@/dev/fakes/fakeAdapters"
 import { createNodeSocketFactory } from "@/dev/fakes/nodeSocket"
@@ -17,12 +18,24 @@ export async function startProduction() {
   return { server, ...(await seedProduction(server.admin, TEST_PRODUCTION)) }
 }
 
+/** Real HTTP that loses the next response for each path in `lostResponsePaths`. */
+function createLossyHttpAdapter(lostResponsePaths) {
+  return async (config) => {
+    const response = await axios.getAdapter("http")(config)
+    if (lostResponsePaths.delete(config.url)) {
+      throw new Error(`The response from ${config.url} was lost`)
+    }
+    return response
+  }
+}
+
 /**
  * Starts a complete client on real HTTP and a real socket, with a manual clock.
  * Its audio frames carry text in place of Opus, which the server does not inspect.
  */
 export async function startPhone(initialUrl = "") {
   const heardSpeech: string[] = []
+  const lostResponsePaths = new Set<string>()
   const socketFactory = createNodeSocketFactory({
     onFrame: (bytes) =>
       heardSpeech.push(
@@ -31,7 +44,7 @@ export async function startPhone(initialUrl = "") {
   })
   const adapters = {
     ...createFakeAdapters(),
-    httpAdapter: "http" as const,
+    httpAdapter: createLossyHttpAdapter(lostResponsePaths),
     socketFactory,
   }
   adapters.links.initialUrl = initialUrl
@@ -39,11 +52,17 @@ export async function startPhone(initialUrl = "") {
   const client = createClient(adapters)
   onTestFinished(client.stop)
   await client.start()
-  return { client, adapters, heardSpeech }
+  return { client, adapters, heardSpeech, lostResponsePaths }
 }
 
 export async function waitForStatus(phone, status) {
   await expect.poll(() => getStatus(phone)).toBe(status)
+}
+
+/** Waits for the connection to drop, then advances the clock to the next attempt. */
+export async function finishBackoff(phone, delayMs) {
+  await waitForStatus(phone, "reconnecting")
+  phone.adapters.timers.advanceTime(delayMs)
 }
 
 /** Joins each member by invite, and waits until all of them see each other online. */
