@@ -66,7 +66,7 @@ const ALERTS = {
     toneDurationMs: 90,
     vibrationMs: [60, 80, 200],
   },
-  holdTimeout: {
+  talkEnded: {
     frequenciesHz: [700, 350],
     toneDurationMs: 200,
     vibrationMs: [400, 100, 400],

@@ -47,7 +47,7 @@ export function followHardwareKeys(
     const openKeyCount = stores.talk.getState().modes.size
     cancelHold()
     if (stores.talk.getState().modes.size < openKeyCount)
-      playAlerts(context, ["holdTimeout"])
+      playAlerts(context, ["talkEnded"])
   }
 
   function handleKeyDown(timestampMs: number): void {

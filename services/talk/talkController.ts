@@ -19,6 +19,7 @@ import {
   resetKeys,
   resetOtherLines,
 } from "@/utils/talk/talkKeys"
+import { playAlerts } from "../audio/alerts"
 import type { SendMessage } from "../connection/connection"
 import type { ClientContext } from "../context"
 import { watchStores } from "../watchStores"
@@ -115,8 +116,11 @@ export function createTalkController(
   stores.production.subscribe(updateHardwareLine)
 
   events.on("serverMessage", (message) => {
-    if (message.type === "event" && message.event.type === "clearTalk")
-      endAllTalk()
+    if (message.type !== "event" || message.event.type !== "clearTalk") return
+    const wasTalking = getTalkTargets(keyState).length > 0
+    endAllTalk()
+    // With the phone in a pocket, the user would otherwise go on talking to nobody.
+    if (wasTalking) playAlerts(context, ["talkEnded"])
   })
   events.on("headsetDisconnected", () => {
     updateKeys((state) =>

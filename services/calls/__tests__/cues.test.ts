@@ -134,6 +134,15 @@ it("flashes a signalled line for five seconds, with one alert", async () => {
   expect(adapters.vibration.playedPatterns).toHaveLength(1)
 })
 
+it("alerts a talking user whose talk the operator clears", async () => {
+  const { client, adapters, server } = await createScriptedClient()
+  client.talk.toggleLatch("cameras")
+
+  server.sendEvent({ type: "clearTalk", targetId: OWN_MEMBER_ID, value: "" })
+
+  expect(adapters.vibration.playedPatterns).toHaveLength(1)
+})
+
 it("alerts once on losing comms, and differently on regaining them", async () => {
   const { adapters, server } = await createScriptedClient()
 
