@@ -3,6 +3,8 @@ import { TOKEN_LIFETIME_MS } from "@oncans/protocol"
 import type { CancelTimer, Clock } from "./clock"
 import type { LiveStorage, VerifiedToken } from "./liveStorage"
 
+/** How long a silent database may delay a token that was verified before. */
+export const REVERIFY_TIMEOUT_MS = 500
 const PRUNE_INTERVAL_MS = 60 * 60 * 1000
 
 function getTokenKey(token: string): string {
@@ -33,18 +35,13 @@ export class SessionRegistry {
    * may be revoked while this is pending, so callers check `isRevoked` afterwards.
    */
   async verifyToken(token: string): Promise<VerifiedToken | null> {
-    let verified: VerifiedToken | null
+    const remembered = this.verifiedTokens.get(getTokenKey(token))
+    if (!remembered) return this.queryToken(token)
     try {
-      verified = await this.storage.verifyToken(token)
-    } catch (error) {
-      const remembered = this.verifiedTokens.get(getTokenKey(token))
-      if (!remembered) throw error
+      return await this.rejectAfterTimeout(this.queryToken(token))
+    } catch {
       return remembered.expiresAt > this.clock.getDate() ? remembered : null
     }
-
-    if (verified) this.rememberVerifiedToken(token, verified)
-    else this.verifiedTokens.delete(getTokenKey(token))
-    return verified
   }
 
   /** The first use of a token invalidates the earlier tokens of its session. */
@@ -71,6 +68,23 @@ export class SessionRegistry {
 
   close(): void {
     this.cancelTimer()
+  }
+
+  private async queryToken(token: string): Promise<VerifiedToken | null> {
+    const verified = await this.storage.verifyToken(token)
+    if (verified) this.rememberVerifiedToken(token, verified)
+    else this.verifiedTokens.delete(getTokenKey(token))
+    return verified
+  }
+
+  private rejectAfterTimeout<Result>(query: Promise<Result>): Promise<Result> {
+    return new Promise((resolve, reject) => {
+      const cancelTimer = this.clock.setTimeout(
+        () => reject(new Error(`No answer within ${REVERIFY_TIMEOUT_MS} ms`)),
+        REVERIFY_TIMEOUT_MS,
+      )
+      query.finally(cancelTimer).then(resolve, reject)
+    })
   }
 
   private pruneEntries(): void {
