@@ -5,11 +5,13 @@ import type { InviteLinks, ProductionAdmin } from "./productionAdmin"
 
 const INVITE_LIFETIME_MS = 30 * 24 * 60 * 60 * 1000
 
+type LineRights = "talkAndListen" | "listen" | "talk"
+
 export interface MemberDescription {
   displayName: string
   role: Role
   /** By line key. */
-  lines: Record<string, "talkAndListen" | "listen" | "talk">
+  lines: Record<string, LineRights>
   /** A member without an account gets an invite. */
   account?: LoginRequest
   isInviteReusable?: boolean
@@ -51,6 +53,13 @@ async function mapValuesInOrder<Key extends string, Input, Output>(
   return outputs
 }
 
+export function createAssignment(
+  lineId: string,
+  rights: LineRights,
+): Assignment {
+  return { lineId, canTalk: rights !== "listen", canListen: rights !== "talk" }
+}
+
 async function seedMember(
   admin: ProductionAdmin,
   productionId: string,
@@ -58,12 +67,11 @@ async function seedMember(
   member: MemberDescription,
 ): Promise<SeededMember> {
   const { displayName, role, account } = member
-  const lines = Object.entries(member.lines).map(
-    ([lineKey, rights]): Assignment => ({
-      lineId: requireFound(lineIds[lineKey], "lineKey", lineKey),
-      canTalk: rights !== "listen",
-      canListen: rights !== "talk",
-    }),
+  const lines = Object.entries(member.lines).map(([lineKey, rights]) =>
+    createAssignment(
+      requireFound(lineIds[lineKey], "lineKey", lineKey),
+      rights,
+    ),
   )
   const userId =
     account && (await admin.ensureUser({ ...account, displayName }))

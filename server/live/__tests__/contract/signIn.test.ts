@@ -118,11 +118,7 @@ describe.each(SERVERS)("signing in on the $name server", ({ it }) => {
     server,
     show,
   }) => {
-    const { code } = await server.admin.createInvite(show.productionId, {
-      memberId: show.memberIds.camera1,
-      singleUse: true,
-      expiresAt: "2100-01-01T00:00:00Z",
-    })
+    const { code } = await show.createInvite("camera1")
 
     await postRedeem(server, code)
 

@@ -35,6 +35,13 @@ export async function seedShow(server, description = TEST_PRODUCTION) {
       return clients[key]
     },
 
+    createInvite: (key, { singleUse = true } = {}) =>
+      server.admin.createInvite(id, {
+        memberId: memberIds[key],
+        singleUse,
+        expiresAt: "2100-01-01T00:00:00Z",
+      }),
+
     /** Covers the clients that are open and reading. */
     waitForDelivery: () =>
       waitForDelivery(
