@@ -15,7 +15,7 @@ const ALLOWED_IMPORTS = {
   stores: ["utils", "protocol"],
   utils: ["protocol"],
   adapters: ["modules", "services", "utils", "protocol"],
-  modules: ["services", "protocol"],
+  modules: ["services", "utils", "protocol"],
   protocol: [],
   server: ["protocol"],
   admin: ["protocol"],

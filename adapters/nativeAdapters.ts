@@ -1,0 +1,40 @@
+import { nativeApplicationVersion } from "expo-application"
+import { randomUUID } from "expo-crypto"
+import { getLocales } from "expo-localization"
+import { androidModule, commonModule } from "@/modules/intercom-audio"
+import type { DeviceAdapters } from "@/services/device/deviceAdapters"
+import { createAudioEngine } from "./audioEngine"
+import { foregroundMonitor } from "./foregroundMonitor"
+import { keepAwake } from "./keepAwake"
+import { links } from "./links"
+import { microphonePermission } from "./microphonePermission"
+import { createNetworkMonitor } from "./networkMonitor"
+import { createSocketFactory } from "./socketFactory"
+import { createSettingsStorage, tokenStorage } from "./storage"
+import { createAndroidTimers, iosTimers } from "./timers"
+import { createVibration } from "./vibration"
+
+/** Call it once: the adapters listen to the native module for the life of the runtime. */
+export function createNativeAdapters(): DeviceAdapters {
+  const timers = androidModule ? createAndroidTimers(androidModule) : iosTimers
+
+  return {
+    audioEngine: createAudioEngine(commonModule, androidModule),
+    socketFactory: createSocketFactory(commonModule),
+    httpAdapter: "xhr",
+    timers,
+    tokenStorage,
+    settingsStorage: createSettingsStorage(),
+    networkMonitor: createNetworkMonitor(androidModule),
+    foregroundMonitor,
+    keepAwake,
+    microphonePermission,
+    links,
+    vibration: createVibration(androidModule, timers),
+    systemInfo: {
+      appVersion: nativeApplicationVersion ?? "",
+      getLanguageTags: () => getLocales().map((locale) => locale.languageTag),
+    },
+    createUuid: randomUUID,
+  }
+}
