@@ -1,3 +1,4 @@
+import { StartupError } from "@oncans/server/startupError"
 import type { LaunchOptions } from "@playwright/test"
 import which from "which"
 
@@ -19,7 +20,7 @@ function findChromiumPath(): string {
     const executablePath = which.sync(candidate, { nothrow: true })
     if (executablePath) return executablePath
   }
-  throw new Error(
+  throw new StartupError(
     `Chromium was not found (tried ${candidates.join(", ")}). Install it on PATH, or set CHROMIUM_PATH.`,
   )
 }
