@@ -1,5 +1,6 @@
 import type { FastifyInstance } from "fastify"
 import { addAdminGuard } from "./auth/adminGuard"
+import { listenForRevokedSessions } from "./auth/revocationChannel"
 import type { ServerContext } from "./context"
 import { crewRoutes } from "./crew/crewRoutes"
 import { createDatabaseAccountService } from "./crew/databaseAccountService"
@@ -36,45 +37,14 @@ export interface Server extends ServerContext {
   app: FastifyInstance
 }
 
-/**
- * Locks and migrates the database, and returns a server that is ready for
- * `app.listen`. `app.close` releases everything.
- */
-export async function createServer(options: ServerOptions): Promise<Server> {
-  const {
-    databaseUrl,
-    metricsToken,
-    clock = systemClock,
-    onDisplaced,
-  } = options
-  const app = await createApp(options)
-  const database = new Database(databaseUrl)
-  const instanceLock = new InstanceLock({
-    databaseUrl,
-    logger: app.log,
-    onLost: (error) => app.close(() => onDisplaced?.(error)),
-  })
-  app.addHook("onClose", async () => {
-    await database.close()
-    instanceLock.release()
-  })
-
-  try {
-    await instanceLock.acquire()
-    await migrateDatabase(databaseUrl)
-  } catch (error) {
-    await app.close()
-    throw error
-  }
-
-  const storage = createDatabaseLiveStorage(database)
-  const hub = new LiveHub({ storage, logger: app.log, clock })
-  const context = { database, hub, revision: { current: createId() } }
-
-  schedulePurge(app, context, clock)
+async function addRoutes(
+  app: FastifyInstance,
+  context: ServerContext,
+  metricsToken: string | undefined,
+): Promise<void> {
   await addOpenApi(app)
   addAdminGuard(app, context)
-  await app.register(socketRoute, { hub })
+  await app.register(socketRoute, { hub: context.hub })
   await app.register(crewRoutes, {
     accounts: createDatabaseAccountService(context),
   })
@@ -87,5 +57,40 @@ export async function createServer(options: ServerOptions): Promise<Server> {
   await app.register(crewImportApi, context)
   await app.register(metricsApi, { ...context, metricsToken })
   await app.register(consoleFiles)
+}
+
+/**
+ * Locks and migrates the database, and returns a server that is ready for
+ * `app.listen`. `app.close` releases everything.
+ */
+export async function createServer(options: ServerOptions): Promise<Server> {
+  const { databaseUrl, clock = systemClock, onDisplaced } = options
+  const app = await createApp(options)
+  const database = new Database(databaseUrl)
+  const storage = createDatabaseLiveStorage(database)
+  const hub = new LiveHub({ storage, logger: app.log, clock })
+  const instanceLock = new InstanceLock({
+    databaseUrl,
+    logger: app.log,
+    onConnect: (client) =>
+      listenForRevokedSessions(client, (id) => hub.revokeSessions([id])),
+    onLost: (error) => app.close(() => onDisplaced?.(error)),
+  })
+  app.addHook("onClose", async () => {
+    await database.close()
+    instanceLock.release()
+  })
+
+  try {
+    await instanceLock.acquire()
+    await migrateDatabase(databaseUrl)
+  } catch (error) {
+    await Promise.all([hub.close(), app.close()])
+    throw error
+  }
+
+  const context = { database, hub, revision: { current: createId() } }
+  schedulePurge(app, context, clock)
+  await addRoutes(app, context, options.metricsToken)
   return { app, ...context }
 }

@@ -26,6 +26,8 @@ class LockTakenError extends StartupError {
 interface InstanceLockOptions {
   databaseUrl: string
   logger: FastifyBaseLogger
+  /** Runs on each new lock connection, the only one that stays open to LISTEN. */
+  onConnect: (client: Client) => Promise<void>
   /** Another server took the lock during an outage; this one must stop. */
   onLost: (error: Error) => void
 }
@@ -70,6 +72,7 @@ export class InstanceLock {
         [this.applicationName],
       )
       await client.query("select pg_advisory_lock(hashtext('oncans server'))")
+      await this.options.onConnect(client)
       return client
     } catch (error) {
       void client.end()

@@ -1,4 +1,5 @@
 import { hashPassword } from "../auth/passwords"
+import { announceRevokedSessions } from "../auth/revocationChannel"
 import { Database } from "../database/database"
 import { migrateDatabase } from "../database/migrate"
 import {
@@ -24,7 +25,8 @@ export async function saveAdministrator(
       const account = await findAccountByEmail(db, email)
       if (account) {
         await updateAccount(db, account.id, { isAdmin: true })
-        await setPasswordHash(db, account.id, passwordHash)
+        const sessionIds = await setPasswordHash(db, account.id, passwordHash)
+        await announceRevokedSessions(db, sessionIds)
         return "updated"
       }
       await createAccount(db, {
