@@ -44,11 +44,12 @@ export async function sendRequest(
     },
     body: isCsv ? new Uint8Array(body) : JSON.stringify(body),
   })
+  const text = await response.text()
   const isJson = response.headers.get("Content-Type")?.includes("json")
   return {
     status: response.status,
     headers: response.headers,
-    body: isJson ? await response.json() : await response.text(),
+    body: isJson && text !== "" ? JSON.parse(text) : text,
   }
 }
 

@@ -88,7 +88,12 @@ export async function startTestServer(
   options: Omit<RealServerOptions, "databaseUrl"> = {},
 ): Promise<TestServer> {
   const { url: databaseUrl, drop } = await createTemporaryDatabase()
-  const server = await startRealServer({ ...options, databaseUrl })
+  const server = await startRealServer({ ...options, databaseUrl }).catch(
+    async (error: unknown) => {
+      await drop()
+      throw error
+    },
+  )
   return {
     ...server,
     databaseUrl,

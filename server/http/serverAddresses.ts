@@ -1,5 +1,5 @@
 import type { FastifyRequest } from "fastify"
-import { networkInterfaces } from "node:os"
+import os from "node:os"
 import { ApiError } from "./apiError"
 
 declare module "fastify" {
@@ -35,7 +35,9 @@ function isListeningOn(request: FastifyRequest, ipAddress: string): boolean {
 
 function listLanAddresses(request: FastifyRequest): ServerAddress[] {
   const lanAddresses: ServerAddress[] = []
-  for (const [interfaceName, entries] of Object.entries(networkInterfaces())) {
+  for (const [interfaceName, entries] of Object.entries(
+    os.networkInterfaces(),
+  )) {
     if (VIRTUAL_INTERFACE_NAME.test(interfaceName)) continue
     for (const { address, family, internal } of entries ?? []) {
       if (family === "IPv4" && !internal && isListeningOn(request, address)) {
