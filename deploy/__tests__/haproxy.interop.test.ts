@@ -1,0 +1,91 @@
+import { MAX_FAILURES_PER_ACCOUNT } from "@oncans/protocol"
+import { beforeEach, describe, expect, it } from "vitest"
+import { connectSocket } from "@/dev/socketClient/connect"
+import { createProduction } from "@/dev/testServer"
+import {
+  countStatuses,
+  runConcurrently,
+  startSharedServer,
+} from "@/server/__tests__/serverFixture"
+import { createSharedCertificate, startHaproxy } from "./tlsSupport"
+
+const certificate = await createSharedCertificate()
+const server = await startSharedServer({ trustProxy: ["127.0.0.1"] })
+const production = await createProduction(server.admin, {
+  template: "studioShow",
+})
+const lines = await production.listLines()
+const [director, producer] = await production.listMembers()
+let proxy
+
+beforeEach(async () => {
+  proxy = await startHaproxy(server.port, certificate)
+})
+
+/** Redeems an invite and connects to the address that the session names. */
+async function joinThroughProxy(member) {
+  const { code } = await production.addInvite(member.id)
+  await proxy.client.get(`/join/${code}`)
+  const { data: session } = await proxy.client.post("/invites/redeem", { code })
+  const socket = await connectSocket(session, { ca: certificate.pem })
+  return { code, session, socket }
+}
+
+describe("deploy/haproxy.cfg", () => {
+  it("carries talk between two guests who joined over TLS", async () => {
+    const talker = await joinThroughProxy(director)
+    const listener = await joinThroughProxy(producer)
+    const lineId = lines[0].id
+    const packet = Uint8Array.of(1, 2, 3)
+
+    talker.socket.sendMessage({ type: "talk", lineId, mode: "holding" })
+    talker.socket.sendFrame([lineId], { packet })
+
+    expect(listener.session.serverUrl).toBe(proxy.url)
+    await expect
+      .poll(() => listener.socket.frames)
+      .toMatchObject([{ targets: [lineId], packet }])
+  })
+
+  it("gives invites the proxy's address, whatever the client claims", async () => {
+    await production.addInvite(director.id)
+
+    const { data: invites } = await proxy.client.get(
+      `/admin/productions/${production.id}/invites`,
+      {
+        headers: {
+          Authorization: `Bearer ${server.admin.token}`,
+          "X-Forwarded-Host": "other.example.com",
+        },
+      },
+    )
+
+    expect(invites[0].pageUrl).toBe(`${proxy.url}/join/${invites[0].code}`)
+  })
+
+  it("limits failed logins by the real client address", async () => {
+    const responses = await runConcurrently(
+      MAX_FAILURES_PER_ACCOUNT + 1,
+      (index) =>
+        proxy.client.post(
+          "/auth/login",
+          { email: "nobody@example.com", password: "wrong" },
+          { headers: { "X-Forwarded-For": `192.0.2.${index}` } },
+        ),
+    )
+
+    expect(countStatuses(responses)).toEqual({ 401: 10, 429: 1 })
+  })
+
+  it("logs no token or invite code", async () => {
+    const { code, session, socket } = await joinThroughProxy(director)
+
+    await socket.close()
+
+    await expect.poll(proxy.getLogText).toContain("GET /join 200")
+    await expect.poll(proxy.getLogText).toContain("GET /ws 101")
+    expect(proxy.getLogText()).not.toMatch(
+      new RegExp(`${code}|${session.token}`),
+    )
+  })
+})
