@@ -10,7 +10,7 @@ export function createAudioEngine(
   let lineIds: string[] = []
 
   commonModule.addListener("onAudioStartResult", ({ failure }) => {
-    startResolvers.shift()?.(failure ?? null)
+    startResolvers.shift()?.(failure)
   })
 
   commonModule.addListener("onTalkFlushed", (event) => {
