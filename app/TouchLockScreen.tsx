@@ -13,6 +13,7 @@ import { isTallyLit } from "@/components/Status/isTallyLit"
 import { OpenMicrophoneStrip } from "@/components/Status/OpenMicrophoneStrip"
 import { useBanner } from "@/components/Status/useBanner"
 import { useCue } from "@/components/Status/useCue"
+import { useOpenMicrophoneText } from "@/components/Status/useOpenMicrophoneText"
 import { UnlockSlider } from "@/components/TouchLock/UnlockSlider"
 import {
   AppThemeContext,
@@ -29,6 +30,7 @@ export function TouchLockScreen(): ReactNode {
   const tally = useOwnTally()
   const cue = useCue()
   const banner = useBanner()
+  const openMicrophoneText = useOpenMicrophoneText()
   const hardwareLineText = useHardwareLineText()
 
   // Android's back gesture would send the app to the background, where it may lose the volume keys.
@@ -77,7 +79,9 @@ export function TouchLockScreen(): ReactNode {
               {banner?.hint ?? hardwareLineText}
             </FixedText>
           </View>
-          <OpenMicrophoneStrip />
+          {openMicrophoneText !== null && (
+            <OpenMicrophoneStrip text={openMicrophoneText} />
+          )}
           <UnlockSlider onUnlock={() => controls.setTouchLocked(false)} />
         </View>
       </SafeAreaView>

@@ -10,11 +10,14 @@ import {
 interface AppTextProps extends TextProps {
   variant?: keyof typeof TYPE_SCALE
   color?: ColorRole
+  /** For figures that change. Not the default, because it also widens Inter's hyphen. */
+  isTabular?: boolean
 }
 
 export function AppText({
   variant = "body",
   color = "onSurface",
+  isTabular = false,
   style,
   ...props
 }: AppTextProps): ReactNode {
@@ -25,6 +28,8 @@ export function AppText({
         styles.text,
         TYPE_SCALE[variant],
         { color: colors[color] },
+        isTabular && styles.tabular,
+        props.adjustsFontSizeToFit && styles.shrinkable,
         style,
       ]}
       {...props}
@@ -44,5 +49,9 @@ export function FixedText(props: AppTextProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  text: { fontVariant: ["tabular-nums"] },
+  // A right-to-left name stays aligned with the caption below it.
+  text: { textAlign: "left" },
+  tabular: { fontVariant: ["tabular-nums"] },
+  // A line height would not shrink with the font.
+  shrinkable: { lineHeight: undefined },
 })

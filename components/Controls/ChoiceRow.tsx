@@ -7,6 +7,9 @@ import {
   type SegmentedControlProps,
 } from "./SegmentedControl"
 
+/** Three options to a row on a phone. */
+const MIN_OPTION_WIDTH = 85
+
 /** A segmented control under its visible label. */
 export function ChoiceRow<Value extends string>(
   props: SegmentedControlProps<Value>,
@@ -14,7 +17,7 @@ export function ChoiceRow<Value extends string>(
   return (
     <View style={styles.row}>
       <AppText>{props.label}</AppText>
-      <SegmentedControl {...props} />
+      <SegmentedControl minOptionWidth={MIN_OPTION_WIDTH} {...props} />
     </View>
   )
 }

@@ -14,6 +14,7 @@ export interface SegmentedControlProps<Value> {
   options: readonly { value: Value; label: string }[]
   /** No option is selected if this matches none. */
   selectedValue: unknown
+  minOptionWidth?: number
   onSelect: (value: Value) => void
 }
 
@@ -21,6 +22,7 @@ export function SegmentedControl<Value extends string | number>({
   label,
   options,
   selectedValue,
+  minOptionWidth = MIN_TARGET_SIZE,
   onSelect,
 }: SegmentedControlProps<Value>): ReactNode {
   const { colors } = useAppTheme()
@@ -37,6 +39,7 @@ export function SegmentedControl<Value extends string | number>({
             style={({ pressed }) => [
               styles.option,
               {
+                minWidth: minOptionWidth,
                 backgroundColor: isSelected
                   ? colors.primary
                   : colors.surfaceContainerHigh,
@@ -61,7 +64,6 @@ const styles = StyleSheet.create({
   group: { flexDirection: "row", flexWrap: "wrap", gap: SPACE.sm },
   option: {
     flexGrow: 1,
-    minWidth: MIN_TARGET_SIZE,
     minHeight: MIN_TARGET_SIZE,
     alignItems: "center",
     justifyContent: "center",

@@ -4,6 +4,9 @@ import { ScrollView, StyleSheet } from "react-native"
 import { CORNER, MAX_CONTENT_WIDTH, SPACE, useAppTheme } from "@/utils/theme"
 import { AppText } from "./AppText"
 
+/** Light enough that the tally stays readable behind the sheet. */
+const DIM_OPACITY = 0.35
+
 interface SheetProps {
   title: string
   /** Called after the user has dismissed the sheet. The parent must then unmount it. */
@@ -41,6 +44,7 @@ export function Sheet({ title, onDismiss, children }: SheetProps): ReactNode {
       scrollableRef={scrollViewRef}
       detents={["auto"]}
       initialDetentIndex={0}
+      dimOpacity={DIM_OPACITY}
       cornerRadius={CORNER.xl}
       maxContentWidth={MAX_CONTENT_WIDTH}
       backgroundColor={colors.surfaceContainer}

@@ -5,7 +5,7 @@ import Toast, { type ToastConfig } from "react-native-toast-message"
 import { CORNER, MAX_CONTENT_WIDTH, SPACE, useAppTheme } from "@/utils/theme"
 import { AppText } from "./AppText"
 
-const TOAST_DURATION_MS = 2500
+const TOAST_DURATION_MS = 4000
 /** Clears the tab bar and the open-microphone strip. */
 const BOTTOM_OFFSET = 116
 
@@ -43,6 +43,8 @@ function ToastBody({ message }: { message?: string }): ReactNode {
 
 const styles = StyleSheet.create({
   toast: {
+    // A toast must not block the key under it.
+    pointerEvents: "none",
     maxWidth: MAX_CONTENT_WIDTH,
     marginHorizontal: SPACE.xl,
     paddingHorizontal: SPACE.lg,

@@ -1,5 +1,6 @@
 import { useTranslation } from "react-i18next"
 import type { ViewProps } from "react-native"
+import { createActivationProps } from "./activationProps"
 
 /** Returns the props that let a screen reader user, who cannot hold a key, latch it. */
 export function useLatchAction(
@@ -8,17 +9,11 @@ export function useLatchAction(
 ): ViewProps {
   const { t } = useTranslation()
   return {
-    accessible: true,
-    role: "button",
+    ...createActivationProps(
+      isOpen ? t("panel.unlatch") : t("panel.latch"),
+      toggleLatch,
+    ),
     accessibilityHint: isOpen ? undefined : t("panel.talkHint"),
-    accessibilityActions: [
-      {
-        name: "activate",
-        label: isOpen ? t("panel.unlatch") : t("panel.latch"),
-      },
-    ],
-    // TalkBack's double-tap arrives as the action, and VoiceOver's as the tap.
-    onAccessibilityAction: toggleLatch,
-    onAccessibilityTap: toggleLatch,
+    "aria-selected": isOpen,
   }
 }

@@ -2,15 +2,11 @@ import type { Line } from "@oncans/protocol"
 import { type ReactNode, useEffect, useState } from "react"
 import { useTranslation } from "react-i18next"
 import { AccessibilityInfo, StyleSheet } from "react-native"
-import { Pressable } from "react-native-gesture-handler"
-import {
-  DISABLED_OPACITY,
-  MIN_TARGET_SIZE,
-  PRESSED_OPACITY,
-} from "@/utils/theme"
+import { DISABLED_OPACITY, SPACE } from "@/utils/theme"
 import { useClient } from "../clientContext"
 import { Icon } from "../Controls/Icon"
 import { useIsConnected } from "../selectors"
+import { TapKey } from "./TapKey"
 
 const SENT_FEEDBACK_MS = 1500
 
@@ -34,32 +30,23 @@ export function CallSignalKey({ line }: { line: Line }): ReactNode {
   }
 
   return (
-    <Pressable
-      accessibilityRole="button"
-      accessibilityLabel={t("panel.callSignalKey", { line: line.name })}
-      accessibilityState={{ disabled: !isConnected }}
-      onPress={sendSignal}
-      style={({ pressed }) => [
-        styles.key,
-        pressed && styles.pressed,
-        !isConnected && styles.disabled,
-      ]}
+    <TapKey
+      testID={`call-signal-${line.id}`}
+      label={t("panel.callSignalKey", { line: line.name })}
+      aria-disabled={!isConnected}
+      onTap={sendSignal}
+      style={[styles.key, !isConnected && styles.disabled]}
     >
       <Icon
         name={isSent ? "bell-ring" : "bell-outline"}
         color={isSent ? "onSurface" : "onSurfaceVariant"}
       />
-    </Pressable>
+    </TapKey>
   )
 }
 
 const styles = StyleSheet.create({
-  key: {
-    width: MIN_TARGET_SIZE,
-    height: MIN_TARGET_SIZE,
-    alignItems: "center",
-    justifyContent: "center",
-  },
-  pressed: { opacity: PRESSED_OPACITY },
+  // The name may run under the empty margin of the touch target.
+  key: { alignSelf: "flex-start", marginStart: -SPACE.sm },
   disabled: { opacity: DISABLED_OPACITY },
 })

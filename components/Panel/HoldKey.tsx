@@ -58,7 +58,7 @@ export function HoldKey({
         testID={testID}
         aria-label={label}
         aria-valuetext={valueText}
-        aria-selected={isOpen}
+
         aria-disabled={isDisabled}
         style={[styles.key, style, isDisabled && styles.disabled]}
       >

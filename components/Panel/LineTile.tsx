@@ -13,13 +13,16 @@ import {
 } from "@/utils/theme"
 import { FixedText } from "../Controls/AppText"
 import { LevelMeter } from "../Controls/LevelMeter"
+import { useScreenLayout } from "../useScreenLayout"
 import { CallSignalFlash } from "./CallSignalFlash"
 import { CallSignalKey } from "./CallSignalKey"
+import type { TileFrame } from "./gridLayout"
 import { ListenKey } from "./ListenKey"
 import { TalkKey } from "./TalkKey"
+import { getTileMetrics } from "./tileMetrics"
 import { type LineActivity, useLineActivity } from "./useLineActivity"
 
-const METER_PROPS = { floorDb: -60, segmentCount: 16, height: 5 }
+const METER_PROPS = { floorDb: -60, segmentCount: 16 }
 const TILE_PADDING = 6
 
 const ACTIVITY_COLORS: Record<
@@ -35,17 +38,13 @@ const ACTIVITY_COLORS: Record<
 interface LineTileProps {
   line: Line
   levels: SharedValue<AudioLevels>
-  /** Whether the tile is high enough for a name on two lines. */
-  canWrapName: boolean
+  frame: TileFrame
 }
 
-export function LineTile({
-  line,
-  levels,
-  canWrapName,
-}: LineTileProps): ReactNode {
+export function LineTile({ line, levels, frame }: LineTileProps): ReactNode {
   const { colors } = useAppTheme()
   const { kind, caption, isTransmitting } = useLineActivity(line)
+  const metrics = getTileMetrics(frame, useScreenLayout().fixedScale)
   const activityColors = ACTIVITY_COLORS[kind]
 
   return (
@@ -53,7 +52,10 @@ export function LineTile({
       testID={`tile-${line.id}`}
       style={[
         styles.tile,
+        frame,
         {
+          gap: metrics.gap,
+          padding: metrics.padding,
           backgroundColor: colors.surfaceContainer,
           borderColor: colors[activityColors.outline],
         },
@@ -64,7 +66,10 @@ export function LineTile({
       )}
       <View style={styles.heading}>
         <View accessible style={styles.names}>
-          <FixedText variant="title" numberOfLines={canWrapName ? 2 : 1}>
+          <FixedText
+            variant={metrics.nameVariant}
+            numberOfLines={metrics.nameLineCount}
+          >
             {line.name}
           </FixedText>
           <FixedText
@@ -79,6 +84,7 @@ export function LineTile({
       <View style={styles.meter}>
         <LevelMeter
           {...METER_PROPS}
+          height={metrics.meterHeight}
           levels={levels}
           lineId={isTransmitting ? null : line.id}
           color={isTransmitting ? "talk" : "listen"}
@@ -86,16 +92,24 @@ export function LineTile({
       </View>
       <View style={styles.keys}>
         {line.canTalk && (
-          <TalkKey line={line} isTransmitting={isTransmitting} />
+          <TalkKey
+            line={line}
+            metrics={metrics}
+            isTransmitting={isTransmitting}
+          />
         )}
-        {line.canListen && <ListenKey line={line} />}
+        {line.canListen && <ListenKey line={line} metrics={metrics} />}
       </View>
     </View>
   )
 }
 
 const styles = StyleSheet.create({
-  tile: { flex: 1, borderWidth: OUTLINE_WIDTH, borderRadius: CORNER.lg },
+  tile: {
+    position: "absolute",
+    borderWidth: OUTLINE_WIDTH,
+    borderRadius: CORNER.lg,
+  },
   heading: {
     minHeight: MIN_TARGET_SIZE,
     flexDirection: "row",

@@ -2,21 +2,20 @@ import type { Line } from "@oncans/protocol"
 import type { ReactNode } from "react"
 import { useTranslation } from "react-i18next"
 import { StyleSheet } from "react-native"
-// React Native's Pressable receives no touch on Android while a TALK key is held.
-import { Pressable } from "react-native-gesture-handler"
 import { getLineSettings } from "@/utils/settings"
-import {
-  CORNER,
-  MIN_TARGET_SIZE,
-  PRESSED_OPACITY,
-  SPACE,
-  useAppTheme,
-} from "@/utils/theme"
+import { CORNER, SPACE, useAppTheme } from "@/utils/theme"
 import { useClient, useClientState } from "../clientContext"
 import { FixedText } from "../Controls/AppText"
 import { Icon } from "../Controls/Icon"
+import { TapKey } from "./TapKey"
+import type { TileMetrics } from "./tileMetrics"
 
-export function ListenKey({ line }: { line: Line }): ReactNode {
+interface ListenKeyProps {
+  line: Line
+  metrics: TileMetrics
+}
+
+export function ListenKey({ line, metrics }: ListenKeyProps): ReactNode {
   const { t } = useTranslation()
   const { colors } = useAppTheme()
   const { settings } = useClient()
@@ -27,39 +26,40 @@ export function ListenKey({ line }: { line: Line }): ReactNode {
   const foreground = isOn ? "listen" : "onSurfaceVariant"
 
   return (
-    <Pressable
-      accessibilityRole="switch"
-      accessibilityLabel={t("panel.listenKey", { line: line.name })}
-      accessibilityState={{ checked: isOn }}
-      onPress={() => settings.updateLine(line.id, { listenOn: !isOn })}
-      style={({ pressed }) => [
+    <TapKey
+      testID={`listen-${line.id}`}
+      role="switch"
+      label={t("panel.listenKey", { line: line.name })}
+      aria-checked={isOn}
+      onTap={() => settings.updateLine(line.id, { listenOn: !isOn })}
+      style={[
         styles.key,
-        { backgroundColor: isOn ? colors.listenContainer : colors.surface },
-        pressed && styles.pressed,
+        isOn
+          ? {
+              backgroundColor: colors.listenContainer,
+              borderColor: colors.listenContainer,
+            }
+          : { borderColor: colors.outlineVariant },
       ]}
     >
-      <Icon name={isOn ? "headphones" : "headphones-off"} color={foreground} />
+      <Icon
+        name={isOn ? "headphones" : "headphones-off"}
+        size={metrics.iconSize}
+        color={foreground}
+      />
       <FixedText
-        variant="small"
+        variant={metrics.listenVariant}
         color={foreground}
         adjustsFontSizeToFit
         style={styles.label}
       >
         {isOn ? t("panel.listenOn") : t("panel.listenOff")}
       </FixedText>
-    </Pressable>
+    </TapKey>
   )
 }
 
 const styles = StyleSheet.create({
-  key: {
-    flex: 1,
-    minWidth: MIN_TARGET_SIZE,
-    alignItems: "center",
-    justifyContent: "center",
-    gap: SPACE.xs,
-    borderRadius: CORNER.md,
-  },
+  key: { flex: 1, gap: SPACE.xs, borderWidth: 1, borderRadius: CORNER.md },
   label: { marginVertical: 2 },
-  pressed: { opacity: PRESSED_OPACITY },
 })

@@ -34,7 +34,7 @@ export function Pager({
         <PageButton
           key={index}
           pageNumber={index + 1}
-          lines={page.tiles.map((tile) => tile.item)}
+          lines={page.map((tile) => tile.item)}
           isSelected={index === selectedIndex}
           onPress={() => onSelect(index)}
         />

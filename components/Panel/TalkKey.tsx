@@ -9,6 +9,7 @@ import { FixedText } from "../Controls/AppText"
 import { Icon } from "../Controls/Icon"
 import { useCanTalk } from "../selectors"
 import { HoldKey } from "./HoldKey"
+import type { TileMetrics } from "./tileMetrics"
 
 const STATE_ICONS = {
   idle: "microphone",
@@ -19,11 +20,16 @@ const STATE_ICONS = {
 
 interface TalkKeyProps {
   line: Line
+  metrics: TileMetrics
   /** False for an open key while a private call suspends it. */
   isTransmitting: boolean
 }
 
-export function TalkKey({ line, isTransmitting }: TalkKeyProps): ReactNode {
+export function TalkKey({
+  line,
+  metrics,
+  isTransmitting,
+}: TalkKeyProps): ReactNode {
   const { t } = useTranslation()
   const { colors } = useAppTheme()
   const { talk } = useClient()
@@ -61,9 +67,14 @@ export function TalkKey({ line, isTransmitting }: TalkKeyProps): ReactNode {
     >
       <Icon
         name={canTalk ? STATE_ICONS[keyState] : "microphone-off"}
+        size={metrics.iconSize}
         color={foreground}
       />
-      <FixedText variant="key" color={foreground} adjustsFontSizeToFit>
+      <FixedText
+        variant={metrics.talkVariant}
+        color={foreground}
+        adjustsFontSizeToFit
+      >
         {stateText}
       </FixedText>
     </HoldKey>

@@ -10,14 +10,8 @@ export function TileGrid({ page }: { page: GridPage<Line> }): ReactNode {
   const levels = useAudioLevels()
   return (
     <View style={styles.grid}>
-      {page.tiles.map(({ item: line, frame }) => (
-        <View key={line.id} style={[styles.cell, frame]}>
-          <LineTile
-            line={line}
-            levels={levels}
-            canWrapName={page.canWrapNames}
-          />
-        </View>
+      {page.map(({ item: line, frame }) => (
+        <LineTile key={line.id} line={line} frame={frame} levels={levels} />
       ))}
     </View>
   )
@@ -25,5 +19,4 @@ export function TileGrid({ page }: { page: GridPage<Line> }): ReactNode {
 
 const styles = StyleSheet.create({
   grid: { flex: 1 },
-  cell: { position: "absolute" },
 })

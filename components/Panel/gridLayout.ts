@@ -1,4 +1,4 @@
-import { MIN_TARGET_SIZE, SPACE, TYPE_SCALE } from "@/utils/theme"
+import { MIN_TARGET_SIZE, SPACE } from "@/utils/theme"
 
 export const GRID_GAP = SPACE.sm
 
@@ -20,18 +20,14 @@ interface GridArea {
   containsPager: boolean
 }
 
-interface TileFrame {
+export interface TileFrame {
   start: number
   top: number
   width: number
   height: number
 }
 
-export interface GridPage<Item> {
-  tiles: { item: Item; frame: TileFrame }[]
-  /** Whether the tiles are high enough for a name on two lines. */
-  canWrapNames: boolean
-}
+export type GridPage<Item> = { item: Item; frame: TileFrame }[]
 
 function getMinTileHeight({ textScale }: GridArea): number {
   return HEADING_HEIGHT * textScale + MIN_BODY_HEIGHT
@@ -102,7 +98,7 @@ function arrangePage<Item>(
 ): GridPage<Item> {
   const rows = splitIntoChunks(items, chooseColumnCount(items.length, area))
   const height = getTileLength(area.height, rows.length)
-  const tiles = rows.flatMap((row, rowIndex) => {
+  return rows.flatMap((row, rowIndex) => {
     const top = rowIndex * (height + GRID_GAP)
     const width = getTileLength(area.width, row.length)
     return row.map((item, columnIndex) => ({
@@ -110,11 +106,6 @@ function arrangePage<Item>(
       frame: { start: columnIndex * (width + GRID_GAP), top, width, height },
     }))
   })
-  const spareHeight = height - getMinTileHeight(area)
-  return {
-    tiles,
-    canWrapNames: spareHeight >= TYPE_SCALE.title.lineHeight * area.textScale,
-  }
 }
 
 /** Splits `items` into pages whose tiles fill `area`. */

@@ -28,7 +28,7 @@ export function CountInForm({
           isDisabled={seconds <= MIN_COUNT_IN_SECONDS}
           onPress={() => setSeconds(seconds - 1)}
         />
-        <FixedText variant="numeral" style={styles.value}>
+        <FixedText variant="numeral" isTabular style={styles.value}>
           {t("units.seconds", { value: seconds })}
         </FixedText>
         <IconButton

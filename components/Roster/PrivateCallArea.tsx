@@ -63,7 +63,7 @@ export function PrivateCallArea({
         {...latchProps}
         aria-label={label}
         aria-valuetext={valueText}
-        aria-selected={isOpen}
+
         aria-disabled={isDisabled}
         style={[
           styles.area,

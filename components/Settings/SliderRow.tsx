@@ -34,7 +34,9 @@ export function SliderRow({
             </AppText>
           )}
         </View>
-        <AppText color="onSurfaceVariant">{valueText ?? value}</AppText>
+        <AppText color="onSurfaceVariant" isTabular>
+          {valueText ?? value}
+        </AppText>
       </View>
       {/* It runs from 0, because on iOS it ignores a maximum of 0 and applies the value before a negative minimum. */}
       <Slider

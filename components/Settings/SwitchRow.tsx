@@ -1,7 +1,20 @@
 import type { ReactNode } from "react"
-import { Pressable, StyleSheet, Switch, View } from "react-native"
-import { useAppTheme } from "@/utils/theme"
+import { Pressable, StyleSheet, View } from "react-native"
+import Animated from "react-native-reanimated"
+import {
+  DISABLED_OPACITY,
+  PRESSED_OPACITY,
+  SPACE,
+  useAppTheme,
+} from "@/utils/theme"
 import { ListRow } from "../Controls/ListRow"
+
+const THUMB_SIZE = 22
+const THUMB_TRAVEL = 20
+const THUMB_TRANSITION = {
+  transitionProperty: "transform",
+  transitionDuration: 120,
+} as const
 
 interface SwitchRowProps {
   title: string
@@ -11,7 +24,7 @@ interface SwitchRowProps {
   onChange: (isOn: boolean) => void
 }
 
-/** The whole row is the touch target, since a switch alone is under 44 pt high. */
+/** The whole row is the control, since a switch alone is under 44 pt high. */
 export function SwitchRow({
   title,
   description,
@@ -20,6 +33,14 @@ export function SwitchRow({
   onChange,
 }: SwitchRowProps): ReactNode {
   const { colors } = useAppTheme()
+  const trackStyle = {
+    backgroundColor: isOn ? colors.primary : colors.surfaceContainerHigh,
+  }
+  const thumbStyle = {
+    backgroundColor: isOn ? colors.onPrimary : colors.outline,
+    transform: [{ translateX: isOn ? THUMB_TRAVEL : 0 }],
+  }
+
   return (
     <Pressable
       role="switch"
@@ -28,19 +49,11 @@ export function SwitchRow({
       accessibilityHint={description}
       disabled={isDisabled}
       onPress={() => onChange(!isOn)}
+      style={({ pressed }) => pressed && styles.pressed}
     >
       <ListRow title={title} description={description}>
-        <View aria-hidden style={styles.indicator}>
-          <Switch
-            value={isOn}
-            disabled={isDisabled}
-            trackColor={{
-              false: colors.outlineVariant,
-              true: colors.onSurfaceVariant,
-            }}
-            ios_backgroundColor={colors.outlineVariant}
-            thumbColor={isOn ? colors.primary : colors.outline}
-          />
+        <View style={[styles.track, trackStyle, isDisabled && styles.disabled]}>
+          <Animated.View style={[styles.thumb, THUMB_TRANSITION, thumbStyle]} />
         </View>
       </ListRow>
     </Pressable>
@@ -48,5 +61,16 @@ export function SwitchRow({
 }
 
 const styles = StyleSheet.create({
-  indicator: { pointerEvents: "none" },
+  track: {
+    padding: SPACE.xs,
+    paddingRight: SPACE.xs + THUMB_TRAVEL,
+    borderRadius: THUMB_SIZE,
+  },
+  thumb: {
+    width: THUMB_SIZE,
+    height: THUMB_SIZE,
+    borderRadius: THUMB_SIZE / 2,
+  },
+  pressed: { opacity: PRESSED_OPACITY },
+  disabled: { opacity: DISABLED_OPACITY },
 })

@@ -15,6 +15,7 @@ export function ConnectionSummary(): ReactNode {
       <FixedText variant="title">{productionName || t("appName")}</FixedText>
       <FixedText
         variant="caption"
+        isTabular
         color="onSurfaceVariant"
         adjustsFontSizeToFit
       >

@@ -7,11 +7,14 @@ import type { Cue } from "./useCue"
 
 /** The parent paints `cue.background`. */
 export function CueDisplay({ cue }: { cue: Cue }): ReactNode {
+  const isCallDuringCountIn =
+    cue.kind !== "countIn" && cue.secondsRemaining !== undefined
+  const titleVariant = isCallDuringCountIn ? "key" : "headline"
   return (
     <View testID="cue" accessible style={styles.cue}>
       <View style={styles.text}>
         <FixedText
-          variant="headline"
+          variant={titleVariant}
           color={cue.foreground}
           adjustsFontSizeToFit
         >
@@ -24,7 +27,12 @@ export function CueDisplay({ cue }: { cue: Cue }): ReactNode {
       {cue.secondsRemaining === undefined ? (
         <Icon name={cue.icon} size="lg" color={cue.foreground} />
       ) : (
-        <FixedText testID="count-in" variant="numeral" color={cue.foreground}>
+        <FixedText
+          testID="count-in"
+          variant="numeral"
+          isTabular
+          color={cue.foreground}
+        >
           {cue.secondsRemaining}
         </FixedText>
       )}

@@ -1,25 +1,41 @@
 import type { ReactNode } from "react"
 import { StyleSheet, View } from "react-native"
-import { CONTENT_COLUMN, SCREEN_PADDING, SPACE } from "@/utils/theme"
+import {
+  CONTENT_COLUMN,
+  SCREEN_PADDING,
+  SPACE,
+  useAppTheme,
+} from "@/utils/theme"
 import { useClient } from "../clientContext"
 import { useScreenLayout } from "../useScreenLayout"
 import { OpenMicrophoneStrip } from "./OpenMicrophoneStrip"
 import { StatusBanner } from "./StatusBanner"
 import { useBanner } from "./useBanner"
+import { useOpenMicrophoneText } from "./useOpenMicrophoneText"
 
 /** The banner and the open-microphone strip, over the end of a list so that no row moves. */
 export function FloatingDock(): ReactNode {
   const { talk } = useClient()
   const { isLandscape, dockHeight } = useScreenLayout()
+  const { colors } = useAppTheme()
   const banner = useBanner()
+  const openMicrophoneText = useOpenMicrophoneText()
+  const hasBanner = banner !== null && !isLandscape
+  if (!hasBanner && openMicrophoneText === null) return null
+
   return (
-    <View style={styles.dock}>
-      {banner && !isLandscape && (
+    <View style={[styles.dock, { backgroundColor: colors.surface }]}>
+      {hasBanner && (
         <View style={{ height: dockHeight }}>
           <StatusBanner banner={banner} />
         </View>
       )}
-      <OpenMicrophoneStrip onStop={talk.endAllTalk} />
+      {openMicrophoneText !== null && (
+        <OpenMicrophoneStrip
+          text={openMicrophoneText}
+          onStop={talk.endAllTalk}
+        />
+      )}
     </View>
   )
 }
@@ -34,8 +50,8 @@ const styles = StyleSheet.create({
   dock: {
     ...CONTENT_COLUMN,
     position: "absolute",
-    bottom: SCREEN_PADDING,
+    bottom: 0,
     gap: SPACE.sm,
-    paddingHorizontal: SCREEN_PADDING,
+    padding: SCREEN_PADDING,
   },
 })

@@ -6,6 +6,7 @@ import { useMemberName } from "../selectors"
 
 /** An incoming call, a count-in, or both at once. */
 export interface Cue {
+  kind: keyof typeof CUE_STYLES
   title: string
   caption: string
   icon: IconName
@@ -35,6 +36,7 @@ export function useCue(): Cue | null {
   const kind = call?.kind ?? "countIn"
   return {
     ...CUE_STYLES[kind],
+    kind,
     title: t(`calls.${kind}`),
     caption:
       senderName === undefined

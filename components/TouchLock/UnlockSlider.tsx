@@ -9,6 +9,7 @@ import Animated, {
   withTiming,
 } from "react-native-reanimated"
 import { SPACE, useAppTheme } from "@/utils/theme"
+import { createActivationProps } from "../Controls/activationProps"
 import { FixedText } from "../Controls/AppText"
 import { Icon } from "../Controls/Icon"
 
@@ -43,14 +44,8 @@ export function UnlockSlider({
 
   return (
     <View
-      accessible
-      role="button"
+      {...createActivationProps(t("touchLock.unlock"), onUnlock)}
       aria-label={t("touchLock.unlock")}
-      accessibilityActions={[
-        { name: "activate", label: t("touchLock.unlock") },
-      ]}
-      onAccessibilityAction={onUnlock}
-      onAccessibilityTap={onUnlock}
       style={[styles.track, { backgroundColor: colors.surface }]}
     >
       <FixedText

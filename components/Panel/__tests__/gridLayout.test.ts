@@ -30,13 +30,11 @@ function createItems(itemCount) {
 }
 
 function countTilesByPage(itemCount, area) {
-  return arrangePages(createItems(itemCount), area).map(
-    (page) => page.tiles.length,
-  )
+  return arrangePages(createItems(itemCount), area).map((page) => page.length)
 }
 
 function listTiles(items, area) {
-  return arrangePages(items, area).flatMap((page) => page.tiles)
+  return arrangePages(items, area).flat()
 }
 
 describe("arrangePages", () => {
