@@ -6,7 +6,7 @@ import type { AudioEngineEvent } from "./device/audioEngine"
 import type { DeviceAdapters, NetworkState } from "./device/deviceAdapters"
 
 /** Handlers run synchronously, in the order in which the services were created. */
-export type ClientEvents = {
+type ClientEvents = {
   /** A production was opened, by joining, switching or restoring the sign-in. */
   sessionOpened: ClientSession
   /** The server ended the session. `sessionClosed` follows. */

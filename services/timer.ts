@@ -1,7 +1,7 @@
 import type { CancelTimer, Timers } from "./device/deviceAdapters"
 
 /** A timer with at most one pending callback. */
-export interface Timer {
+interface Timer {
   /** Replaces the pending callback. */
   start: (callback: () => void, delayMs: number) => void
   cancel: () => void

@@ -1,7 +1,7 @@
 import { createStore, type StoreApi } from "zustand/vanilla"
 import type { IncomingCall } from "@/utils/incomingCall"
 
-export interface CountIn {
+interface CountIn {
   secondsRemaining: number
   /** A member id, or the id of gallery equipment, which is not in the roster. */
   fromId: string

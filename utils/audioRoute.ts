@@ -2,7 +2,7 @@
 export type HeadsetRoute = "wired" | "bluetooth"
 export type AudioRoute = "earpiece" | "speaker" | HeadsetRoute
 
-export function isHeadsetRoute(route: AudioRoute): route is HeadsetRoute {
+function isHeadsetRoute(route: AudioRoute): route is HeadsetRoute {
   return route === "wired" || route === "bluetooth"
 }
 

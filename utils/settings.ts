@@ -20,7 +20,7 @@ function createRangeSchema({ min, max }: Range): z.ZodNumber {
 }
 
 // Each `catch` value is the default. It also replaces a corrupt stored value.
-export const audioSettingsSchema = z.object({
+const audioSettingsSchema = z.object({
   micGainDb: createRangeSchema(SETTING_RANGES.micGainDb).catch(0),
   sidetone: createRangeSchema(SETTING_RANGES.sidetone).catch(0),
   noiseGateDb: createRangeSchema(SETTING_RANGES.noiseGateDb).catch(-60),
@@ -38,14 +38,14 @@ export const audioSettingsSchema = z.object({
 })
 export type AudioSettings = z.infer<typeof audioSettingsSchema>
 
-export const lineSettingsSchema = z.object({
+const lineSettingsSchema = z.object({
   listenLevel: createRangeSchema(SETTING_RANGES.listenLevel).catch(80),
   listenOn: z.boolean().catch(true),
 })
 export type LineSettings = z.infer<typeof lineSettingsSchema>
 
 export const DEFAULT_AUDIO_SETTINGS = audioSettingsSchema.parse({})
-export const DEFAULT_LINE_SETTINGS = lineSettingsSchema.parse({})
+const DEFAULT_LINE_SETTINGS = lineSettingsSchema.parse({})
 
 export const settingsSchema = z.object({
   audio: audioSettingsSchema.catch(DEFAULT_AUDIO_SETTINGS),

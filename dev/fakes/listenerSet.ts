@@ -1,6 +1,6 @@
 import type { Unsubscribe } from "@/utils/subscription"
 
-export interface ListenerSet<Event> {
+interface ListenerSet<Event> {
   addListener: (listener: (event: Event) => void) => Unsubscribe
   emitEvent: (event: Event) => void
 }

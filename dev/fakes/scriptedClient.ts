@@ -15,7 +15,7 @@ export interface ScriptedClientOptions extends Partial<ScriptedProduction> {
   adapters?: FakeAdapters
 }
 
-export interface ScriptedClient {
+interface ScriptedClient {
   client: Client
   adapters: FakeAdapters
   server: ScriptedServer

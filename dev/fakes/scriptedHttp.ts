@@ -1,7 +1,7 @@
 import type { AxiosAdapter } from "axios"
 import { parseJson } from "@/utils/json"
 
-export interface ScriptedRequest {
+interface ScriptedRequest {
   /** The method and path, such as "POST /auth/login". */
   route: string
   serverUrl: string | undefined
@@ -10,7 +10,7 @@ export interface ScriptedRequest {
 }
 
 /** `noResponse` stays pending until the client aborts the request. */
-export type ScriptedResponse =
+type ScriptedResponse =
   { status: number; body?: unknown } | "networkError" | "noResponse"
 
 export interface ScriptedHttp {

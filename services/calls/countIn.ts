@@ -30,8 +30,7 @@ export function trackCountIn(context: ClientContext): void {
       const clockSeconds = Math.ceil(
         (zeroMs - adapters.timers.getMonotonicMs()) / SECOND_MS,
       )
-      const isLate = clockSeconds < secondsRemaining - 1
-      handleTick(isLate ? clockSeconds : secondsRemaining - 1, zeroMs, fromId)
+      handleTick(Math.min(clockSeconds, secondsRemaining - 1), zeroMs, fromId)
     }, nextTickMs - adapters.timers.getMonotonicMs())
   }
 

@@ -1,6 +1,6 @@
 import { createPrivateTarget, type TalkMode } from "@oncans/protocol"
 
-export type PressSource = "touch" | "volumeKey"
+type PressSource = "touch" | "volumeKey"
 
 /** A key going down or up. `keyId` is a line id or `PRIORITY_TARGET`. */
 export interface KeyInput {

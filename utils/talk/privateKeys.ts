@@ -7,7 +7,7 @@ import {
 
 // A roster row's key id is the member's id, which never contains a hyphen.
 export const REPLY_KEY_ID = "reply-key"
-export const PRIVATE_LATCH_KEY_ID = "private-latch"
+const PRIVATE_LATCH_KEY_ID = "private-latch"
 
 function findPrivateKey(
   state: KeyState,
