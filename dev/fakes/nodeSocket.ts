@@ -3,7 +3,7 @@ import { WebSocket } from "ws"
 import type { SocketFactory } from "@/services/device/socket"
 
 /** The audio side of the socket, which is native code on a phone. */
-export interface FrameSink {
+interface FrameSink {
   onFrame: (frame: Uint8Array) => void
   onOpen?: () => void
   /** Called once for each socket, whichever side closed it, before the client is told. */
@@ -13,6 +13,7 @@ export interface FrameSink {
 export interface NodeSocketFactory extends SocketFactory {
   /** Does nothing unless a socket is open. */
   sendFrame: (frame: Uint8Array) => void
+  getCurrentSocket: () => WebSocket | null
 }
 
 /** A real WebSocket for clients that run in Node. */
@@ -32,6 +33,7 @@ export function createNodeSocketFactory(sink: FrameSink): NodeSocketFactory {
 
   return {
     sendFrame: (frame) => sendData(currentSocket, frame),
+    getCurrentSocket: () => currentSocket,
     openSocket({ url, token, onOpen, onText, onClose }) {
       if (currentSocket) closeSocket(currentSocket)
       const socket = new WebSocket(url, {
