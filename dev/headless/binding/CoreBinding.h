@@ -1,0 +1,34 @@
+#pragma once
+
+#include <napi.h>
+
+#include <memory>
+
+#include "ClockedCore.h"
+
+// `NativeCore` in nativeBinding.ts: one method for each function of intercom_core.h.
+class CoreBinding : public Napi::ObjectWrap<CoreBinding> {
+ public:
+  static Napi::Function defineClass(Napi::Env env);
+  static std::shared_ptr<ClockedCore> unwrapCore(Napi::Value value);
+
+  explicit CoreBinding(const Napi::CallbackInfo& info);
+
+ private:
+  void capture(const Napi::CallbackInfo& info);
+  void render(const Napi::CallbackInfo& info);
+  Napi::Value takeFrame(const Napi::CallbackInfo& info);
+  Napi::Value getFlushedRevision(const Napi::CallbackInfo& info);
+  void setSocketOpen(const Napi::CallbackInfo& info);
+  void receiveFrame(const Napi::CallbackInfo& info);
+  Napi::Value setTalkTargets(const Napi::CallbackInfo& info);
+  void clearTalkTargets(const Napi::CallbackInfo& info);
+  void setCaptureSettings(const Napi::CallbackInfo& info);
+  void setPlaybackMix(const Napi::CallbackInfo& info);
+  void playTones(const Napi::CallbackInfo& info);
+  Napi::Value getMicrophoneLevelDb(const Napi::CallbackInfo& info);
+  Napi::Value getLineLevelDb(const Napi::CallbackInfo& info);
+  Napi::Value getStatistics(const Napi::CallbackInfo& info);
+
+  std::shared_ptr<ClockedCore> core_;
+};

@@ -1,0 +1,104 @@
+import type {
+  AudioEngine,
+  AudioEngineEvent,
+  AudioLevels,
+  CaptureSettings,
+  PlaybackMix,
+  Tone,
+} from "@/services/device/audioEngine"
+import type { AudioRoute } from "@/utils/audioRoute"
+import type { Unsubscribe } from "@/utils/subscription"
+import type { NativeCore, NativeDevice } from "./nativeBinding"
+
+/** The real audio core on a device with an earpiece, a loudspeaker and no keys. */
+export class HeadlessEngine implements AudioEngine {
+  readonly capabilities = {
+    hasVolumeKeyTalk: false,
+    hasHeadsetButtonTalk: false,
+    canSetSystemVolume: false,
+  }
+
+  private readonly listeners = new Set<(event: AudioEngineEvent) => void>()
+  private readonly resolversByRevision = new Map<number, () => void>()
+  private lineIds: string[] = []
+  private route: AudioRoute = "earpiece"
+
+  constructor(
+    private readonly core: NativeCore,
+    private readonly device: NativeDevice,
+  ) {}
+
+  start({ captureEnabled }: { captureEnabled: boolean }): Promise<null> {
+    this.device.setStreamsEnabled({ capture: captureEnabled, render: true })
+    this.selectRoute(this.route)
+    return Promise.resolve(null)
+  }
+
+  stop(): void {
+    this.core.clearTalkTargets()
+    this.device.setStreamsEnabled({ capture: false, render: false })
+  }
+
+  setTalkTargets(targets: readonly string[]): Promise<void> {
+    return new Promise((resolve) => {
+      this.resolversByRevision.set(this.core.setTalkTargets(targets), resolve)
+    })
+  }
+
+  /** The send loop calls this after it has passed its frames to the socket. */
+  resolveTargetChanges(flushedRevision: number): void {
+    for (const [revision, resolve] of this.resolversByRevision) {
+      if (revision > flushedRevision) return
+      this.resolversByRevision.delete(revision)
+      resolve()
+    }
+  }
+
+  setCaptureSettings(settings: CaptureSettings): void {
+    this.core.setCaptureSettings(settings)
+  }
+
+  setPlaybackMix(mix: PlaybackMix): void {
+    this.lineIds = Object.keys(mix.lineGains)
+    this.core.setPlaybackMix(mix)
+  }
+
+  playTones(tones: readonly Tone[]): void {
+    this.core.playTones(tones)
+  }
+
+  getLevels(): AudioLevels {
+    return {
+      microphoneDb: this.core.getMicrophoneLevelDb(),
+      lineDb: Object.fromEntries(
+        this.lineIds.map((id) => [id, this.core.getLineLevelDb(id)]),
+      ),
+    }
+  }
+
+  selectRoute(route: AudioRoute): void {
+    this.route = route
+    queueMicrotask(() => {
+      for (const listener of this.listeners) {
+        listener({
+          type: "routesChanged",
+          activeRoute: route,
+          availableRoutes: ["earpiece", "speaker"],
+        })
+      }
+    })
+  }
+
+  addListener(listener: (event: AudioEngineEvent) => void): Unsubscribe {
+    this.listeners.add(listener)
+    return () => this.listeners.delete(listener)
+  }
+
+  // The device has no keys, volume control or notifications.
+  setHardwareKeysEnabled(): void {}
+  setSystemVolume(): void {}
+  setNotification(): void {}
+  getSystemVolume(): number {
+    return 1
+  }
+}
