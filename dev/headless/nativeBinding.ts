@@ -6,7 +6,7 @@ import type {
   PlaybackMix,
   Tone,
 } from "@/services/device/audioEngine"
-import { BINDING_BUILD_DIRECTORY } from "./scripts/cmake"
+import { BINDING_BUILD_DIRECTORY } from "./directories"
 import type { Signal } from "./signals"
 
 /** `IntercomStatistics` in intercom_core.h defines the fields. */

@@ -13,7 +13,7 @@ target_include_directories(intercom_binding SYSTEM PRIVATE
 target_compile_definitions(intercom_binding PRIVATE NAPI_CPP_EXCEPTIONS)
 target_compile_options(intercom_binding PRIVATE -Wall -Wextra)
 target_link_libraries(intercom_binding PRIVATE intercom_core)
-set_target_properties(intercom_binding PROPERTIES PREFIX "" SUFFIX ".node")
+set_target_properties(intercom_binding PROPERTIES PREFIX "" SUFFIX ".node" UNITY_BUILD ON)
 if(APPLE)
   # The node executable provides the Node-API symbols.
   target_link_options(intercom_binding PRIVATE "SHELL:-undefined dynamic_lookup")

@@ -1,6 +1,21 @@
+import { availableParallelism } from "node:os"
 import { execa } from "execa"
+import which from "which"
 
-/** Runs `command` silently. If it is missing or fails, prints why and ends the process. */
+export const PARALLEL_ARGUMENTS = ["--parallel", String(availableParallelism())]
+
+export function requireTools(commands: string[]): void {
+  const missingCommands = commands.filter(
+    (command) => !which.sync(command, { nothrow: true }),
+  )
+  if (missingCommands.length > 0) {
+    exitWithMessage(
+      `Required but not found on PATH: ${missingCommands.join(", ")}`,
+    )
+  }
+}
+
+/** Returns the output of `command`. If it fails, prints the output and ends the process. */
 export async function runTool(
   command: string,
   commandArguments: string[],
@@ -9,12 +24,28 @@ export async function runTool(
     all: true,
     reject: false,
   })
-  if (!result.failed) return result.all
+  if (result.failed) exitWithMessage(`${result.all}\n${command} failed`)
+  return result.all
+}
 
-  console.error(
-    result.code === "ENOENT"
-      ? `${command} is required but was not found on PATH.`
-      : `${result.all}\n${result.shortMessage ?? ""}`,
+/** Configures and builds incrementally. */
+export async function buildCmakeProject(
+  sourceDirectory: string,
+  buildDirectory: string,
+  variables: Record<string, string> = {},
+): Promise<void> {
+  const definitions = Object.entries(variables).map(
+    ([name, value]) => `-D${name}=${value}`,
   )
+  await runTool("cmake", [
+    `-S${sourceDirectory}`,
+    `-B${buildDirectory}`,
+    ...definitions,
+  ])
+  await runTool("cmake", ["--build", buildDirectory, ...PARALLEL_ARGUMENTS])
+}
+
+function exitWithMessage(message: string): never {
+  console.error(message)
   process.exit(1)
 }
