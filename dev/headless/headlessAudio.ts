@@ -1,6 +1,9 @@
 import { FRAME_SAMPLE_COUNT } from "@oncans/protocol"
+import {
+  createNodeSocketFactory,
+  type NodeSocketFactory,
+} from "../fakes/nodeSocket"
 import { HeadlessEngine } from "./headlessEngine"
-import { HeadlessSocketFactory } from "./headlessSocketFactory"
 import {
   loadNativeBinding,
   type NativeCore,
@@ -12,8 +15,11 @@ export interface HeadlessAudio {
   core: NativeCore
   device: VirtualDevice
   audioEngine: HeadlessEngine
-  socketFactory: HeadlessSocketFactory
-  /** Idempotent. */
+  socketFactory: NodeSocketFactory
+}
+
+export interface RealTimeAudio extends HeadlessAudio {
+  /** Ends the native threads. Idempotent. */
   close: () => void
 }
 
@@ -30,22 +36,23 @@ export function getRealTimeMs(): number {
 /** Runs the audio callbacks and the send loop on native threads, as a phone does. */
 export function createRealTimeAudio(
   callbackSampleCount = FRAME_SAMPLE_COUNT,
-): HeadlessAudio {
+): RealTimeAudio {
   const { NativeCore, NativeDevice, NativeSender } = loadNativeBinding()
   const core = new NativeCore({ isClockSimulated: false })
   const device = new NativeDevice(core, callbackSampleCount, getRealTimeMs())
   const audioEngine = new HeadlessEngine(core, device)
-  const socketFactory = new HeadlessSocketFactory(core)
+  const socketFactory = createCoreSocketFactory(core)
 
   const sender = new NativeSender(core, (frames, flushedRevision) => {
     for (const frame of frames) socketFactory.sendFrame(frame)
-    sender.setQueuedByteCount(socketFactory.getQueuedByteCount())
+    sender.setQueuedByteCount(
+      socketFactory.getCurrentSocket()?.bufferedAmount ?? 0,
+    )
     audioEngine.resolveTargetChanges(flushedRevision)
   })
   device.startThread()
 
   function close(): void {
-    socketFactory.closeSocket()
     device.close()
     sender.close()
   }
@@ -53,12 +60,13 @@ export function createRealTimeAudio(
   return { core, device, audioEngine, socketFactory, close }
 }
 
+/** The clock starts at `startMs`. */
 export function createSimulatedAudio(startMs: number): SimulatedAudio {
   const { NativeCore, NativeDevice } = loadNativeBinding()
   const core = new NativeCore({ isClockSimulated: true })
   const device = new NativeDevice(core, FRAME_SAMPLE_COUNT, startMs)
   const audioEngine = new HeadlessEngine(core, device)
-  const socketFactory = new HeadlessSocketFactory(core)
+  const socketFactory = createCoreSocketFactory(core)
 
   function advanceClock(timeMs: number): void {
     device.advanceClock(timeMs)
@@ -69,12 +77,13 @@ export function createSimulatedAudio(startMs: number): SimulatedAudio {
   }
 
   advanceClock(startMs)
-  return {
-    core,
-    device,
-    audioEngine,
-    socketFactory,
-    advanceClock,
-    close: () => socketFactory.closeSocket(),
-  }
+  return { core, device, audioEngine, socketFactory, advanceClock }
+}
+
+function createCoreSocketFactory(core: NativeCore): NodeSocketFactory {
+  return createNodeSocketFactory({
+    onFrame: (frame) => core.receiveFrame(frame),
+    onOpen: () => core.setSocketOpen(true),
+    onClose: () => core.setSocketOpen(false),
+  })
 }

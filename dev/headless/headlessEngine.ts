@@ -7,7 +7,7 @@ import type {
   Tone,
 } from "@/services/device/audioEngine"
 import type { AudioRoute } from "@/utils/audioRoute"
-import type { Unsubscribe } from "@/utils/subscription"
+import { createListenerSet } from "../fakes/listenerSet"
 import type { NativeCore, NativeDevice } from "./nativeBinding"
 
 /** The real audio core on a device with an earpiece, a loudspeaker and no keys. */
@@ -18,7 +18,8 @@ export class HeadlessEngine implements AudioEngine {
     canSetSystemVolume: false,
   }
 
-  private readonly listeners = new Set<(event: AudioEngineEvent) => void>()
+  private readonly listeners = createListenerSet<AudioEngineEvent>()
+  readonly addListener = this.listeners.addListener
   private readonly resolversByRevision = new Map<number, () => void>()
   private lineIds: string[] = []
   private route: AudioRoute = "earpiece"
@@ -78,20 +79,13 @@ export class HeadlessEngine implements AudioEngine {
 
   selectRoute(route: AudioRoute): void {
     this.route = route
-    queueMicrotask(() => {
-      for (const listener of this.listeners) {
-        listener({
-          type: "routesChanged",
-          activeRoute: route,
-          availableRoutes: ["earpiece", "speaker"],
-        })
-      }
-    })
-  }
-
-  addListener(listener: (event: AudioEngineEvent) => void): Unsubscribe {
-    this.listeners.add(listener)
-    return () => this.listeners.delete(listener)
+    queueMicrotask(() =>
+      this.listeners.emitEvent({
+        type: "routesChanged",
+        activeRoute: route,
+        availableRoutes: ["earpiece", "speaker"],
+      }),
+    )
   }
 
   // The device has no keys, volume control or notifications.

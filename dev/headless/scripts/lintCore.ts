@@ -5,6 +5,7 @@ import {
   BUILD_DIRECTORY,
   CORE_DIRECTORY,
   CORE_TESTS_DIRECTORY,
+  MODULE_DIRECTORY,
   ROOT_DIRECTORY,
 } from "../directories"
 import { runTool } from "./tools"
@@ -24,7 +25,10 @@ const COMPILER_ARGUMENTS = [
 ]
 
 export async function checkFormatting(): Promise<void> {
-  const files = findFiles([CORE_DIRECTORY, BINDING_DIRECTORY], /\.(h|cpp)$/)
+  const files = findFiles(
+    [MODULE_DIRECTORY, BINDING_DIRECTORY],
+    /\.(h|cpp|mm)$/,
+  )
   await runTool("clang-format", ["--dry-run", "--Werror", ...files])
 }
 

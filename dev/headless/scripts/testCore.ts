@@ -32,10 +32,10 @@ async function runCoreTests(
 requireTools(["cmake", "make", "c++", "clang-format", "clang-tidy"])
 await checkFormatting()
 await runCoreTests("address,undefined", ADDRESS_BUILD_DIRECTORY)
-// The hour-long simulations have one thread, and take minutes under the thread sanitizer.
+// The long simulations have one thread, and take many minutes under the thread sanitizer.
 await runCoreTests("thread", THREAD_BUILD_DIRECTORY, [
   "--exclude-regex",
-  "ForAnHour",
+  "Endurance",
 ])
 console.log("Running clang-tidy")
 await runClangTidy(ADDRESS_BUILD_DIRECTORY)
