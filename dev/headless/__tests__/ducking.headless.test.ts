@@ -1,6 +1,7 @@
 import {
   decodeAudioFrame,
   FRAME_DURATION_MS,
+  FRAME_SAMPLE_COUNT,
   PRIORITY_TARGET,
 } from "@oncans/protocol"
 import { describe, it } from "vitest"
@@ -26,7 +27,7 @@ async function startProgrammeFeed({ server, id, lineIds, timers }) {
   const feed = production.openFeed(lineIds.programme, () => undefined)
   const { NativeCore, NativeDevice } = loadNativeBinding()
   const encoder = new NativeCore({ isClockSimulated: true })
-  const device = new NativeDevice(encoder, 480, 0)
+  const device = new NativeDevice(encoder, FRAME_SAMPLE_COUNT, 0)
   encoder.setSocketOpen(true)
   encoder.setTalkTargets([lineIds.programme])
   device.setStreamsEnabled({ capture: true, render: false })
