@@ -20,6 +20,7 @@ export function ClientSheet(): ReactNode {
     const { type, serverUrl } = confirmation
     return (
       <ConfirmationSheet
+        key={type}
         title={t(`join.confirmations.${type}.title`)}
         message={t(`join.confirmations.${type}.message`, { serverUrl })}
         confirmLabel={t(`join.confirmations.${type}.confirm`)}

@@ -12,7 +12,9 @@ export function CommsScreen(): ReactNode {
   const isTouchLocked = useIsTouchLocked()
   return (
     <>
+      {/* If it were collapsable, locking would reparent the native tab container. */}
       <View
+        collapsable={false}
         aria-hidden={isTouchLocked}
         style={[styles.content, isTouchLocked && styles.locked]}
       >

@@ -17,7 +17,7 @@ const LIGHT_COLORS = {
   surfaceContainerHigh: "#DEDFE0",
   onSurface: "#1B1C1D",
   onSurfaceVariant: "#55585A",
-  outline: "#7B7E80",
+  outline: "#707375",
   outlineVariant: "#CFD1D2",
   primary: "#1B1C1D",
   onPrimary: "#FFFFFF",

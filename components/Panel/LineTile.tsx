@@ -44,7 +44,8 @@ interface LineTileProps {
 export function LineTile({ line, levels, frame }: LineTileProps): ReactNode {
   const { colors } = useAppTheme()
   const { kind, caption, isTransmitting } = useLineActivity(line)
-  const metrics = getTileMetrics(frame, useScreenLayout().fixedScale)
+  const { fixedScale } = useScreenLayout()
+  const metrics = getTileMetrics(frame, fixedScale)
   const activityColors = ACTIVITY_COLORS[kind]
 
   return (
@@ -68,7 +69,7 @@ export function LineTile({ line, levels, frame }: LineTileProps): ReactNode {
         <View accessible style={styles.names}>
           <FixedText
             variant={metrics.nameVariant}
-            numberOfLines={metrics.nameLineCount}
+            numberOfLines={getNameLineCount(frame, fixedScale)}
           >
             {line.name}
           </FixedText>

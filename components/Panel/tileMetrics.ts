@@ -1,10 +1,13 @@
 import { SPACE } from "@/utils/theme"
 import type { TileFrame } from "./gridLayout"
 
+const MIN_REGULAR_SIZE = 160
+const MIN_LARGE_SIZE = 250
+
 const TILE_METRICS = {
   compact: {
     nameVariant: "label",
-    nameLineCount: 1,
+
     talkVariant: "key",
     listenVariant: "small",
     iconSize: "md",
@@ -14,7 +17,7 @@ const TILE_METRICS = {
   },
   regular: {
     nameVariant: "title",
-    nameLineCount: 2,
+
     talkVariant: "key",
     listenVariant: "small",
     iconSize: "lg",
@@ -24,7 +27,7 @@ const TILE_METRICS = {
   },
   large: {
     nameVariant: "headline",
-    nameLineCount: 2,
+
     talkVariant: "headline",
     listenVariant: "title",
     iconSize: "xl",
@@ -36,12 +39,21 @@ const TILE_METRICS = {
 
 export type TileMetrics = (typeof TILE_METRICS)[keyof typeof TILE_METRICS]
 
+export function getNameLineCount(
+  { height }: TileFrame,
+  textScale: number,
+): number {
+  return height / textScale >= MIN_REGULAR_SIZE ? 2 : 1
+}
+
 /** Returns the largest type and spacing that leave TALK at least 64 pt high. */
 export function getTileMetrics(
   { width, height }: TileFrame,
   textScale: number,
 ): TileMetrics {
   const shortSide = Math.min(width, height) / textScale
-  if (shortSide >= 250) return TILE_METRICS.large
-  return shortSide >= 160 ? TILE_METRICS.regular : TILE_METRICS.compact
+  if (shortSide >= MIN_LARGE_SIZE) return TILE_METRICS.large
+  return shortSide >= MIN_REGULAR_SIZE
+    ? TILE_METRICS.regular
+    : TILE_METRICS.compact
 }

@@ -23,6 +23,7 @@ const TEXT_PAIRS = [
   ["listen", "surfaceContainer"],
   ["listen", "listenContainer"],
   ["call", "surface"],
+  ["outline", "surfaceBright"],
 ]
 
 /** WCAG 2's relative luminance. */
