@@ -69,7 +69,7 @@ export function renderJoinPage(
   return renderDocument(
     `Join ${productionName}`,
     `<section>
-  <div><p>You’re invited to join comms for</p><h1 dir="auto">${escapeHtml(productionName)}</h1></div>
+  <div><p>Join comms for</p><h1 dir="auto">${escapeHtml(productionName)}</h1></div>
   <div><p>Your position</p><strong dir="auto">${escapeHtml(memberName)}</strong></div>
   <a href="${escapeHtml(createInviteLink(serverUrl, code))}">Open in OnCans</a>
 </section>

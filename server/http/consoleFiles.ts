@@ -10,7 +10,8 @@ async function serveSinglePageApp(app: FastifyInstance): Promise<void> {
   await app.register(fastifyStatic, { root: CONSOLE_DIRECTORY })
   // A path that names no file is a page of the console's own router.
   app.setNotFoundHandler((request, reply) => {
-    if (extname(new URL(request.url, "file:").pathname) !== "") {
+    const { pathname } = new URL(request.url, "file:")
+    if (request.method !== "GET" || extname(pathname) !== "") {
       throw new ApiError("not_found", "The console has no such file")
     }
     return reply.sendFile("index.html")
