@@ -1,0 +1,49 @@
+import { createBrowserRouter, Navigate } from "react-router"
+import { Shell } from "../components/Shell/Shell"
+import { AccountsPage } from "./AccountsPage"
+import { CrashPage, NotFoundPage } from "./errorPages"
+import { ImportPage } from "./ImportPage"
+import { InviteSheetPage } from "./InviteSheetPage"
+import { InvitesPage } from "./InvitesPage"
+import { LivePage } from "./LivePage"
+import { MatrixPage } from "./MatrixPage"
+import { ProductionLayout } from "./ProductionLayout"
+import { ProductionsPage } from "./ProductionsPage"
+import { RootLayout } from "./RootLayout"
+
+const PRODUCTION_PATH = "productions/:productionId"
+
+const shellRoutes = [
+  { index: true, Component: ProductionsPage },
+  { path: "accounts", Component: AccountsPage },
+  {
+    path: PRODUCTION_PATH,
+    Component: ProductionLayout,
+    children: [
+      { index: true, element: <Navigate to="matrix" replace /> },
+      { path: "matrix", Component: MatrixPage },
+      { path: "matrix/import", Component: ImportPage },
+      { path: "invites", Component: InvitesPage },
+      { path: "live", Component: LivePage },
+    ],
+  },
+  { path: "*", Component: NotFoundPage },
+]
+
+export const router = createBrowserRouter(
+  [
+    {
+      Component: RootLayout,
+      ErrorBoundary: CrashPage,
+      children: [
+        { Component: Shell, children: shellRoutes },
+        {
+          path: PRODUCTION_PATH,
+          Component: ProductionLayout,
+          children: [{ path: "invites/sheet", Component: InviteSheetPage }],
+        },
+      ],
+    },
+  ],
+  { basename: import.meta.env.BASE_URL },
+)

@@ -1,0 +1,60 @@
+import { QRCode } from "@mantine/core"
+import { createInvitePageUrl } from "@oncans/protocol/admin"
+import { memo, type ReactElement } from "react"
+import { useTranslation } from "react-i18next"
+import { describeValidity, type MemberInvite } from "../../utils/invites"
+import { Logo } from "../Logo"
+import classes from "./InviteSheet.module.css"
+
+interface SheetDetails {
+  productionName: string
+  serverUrl: string
+}
+
+const InviteCard = memo(function InviteCard({
+  productionName,
+  serverUrl,
+  member,
+  invite,
+}: SheetDetails & MemberInvite): ReactElement {
+  const { t } = useTranslation()
+  // Every phone camera opens an http link; not all of them open the app's own scheme.
+  const pageUrl = createInvitePageUrl(serverUrl, invite.code)
+
+  return (
+    <article className={classes.card} aria-label={member.displayName}>
+      <div className={classes.details}>
+        <div className={classes.production}>
+          <Logo size={20} />
+          <span>{productionName}</span>
+        </div>
+        <h2 className={classes.name}>{member.displayName}</h2>
+        <p>{t("sheet.instructions")}</p>
+      </div>
+      <QRCode
+        value={pageUrl}
+        size="38mm"
+        color="#000"
+        aria-label={t("invites.qrCode")}
+      />
+      <p className={classes.footer}>
+        {describeValidity(invite)}
+        <br />
+        {pageUrl}
+      </p>
+    </article>
+  )
+})
+
+export function InviteSheet({
+  cards,
+  ...details
+}: SheetDetails & { cards: MemberInvite[] }): ReactElement {
+  return (
+    <div className={classes.sheet}>
+      {cards.map((card) => (
+        <InviteCard key={card.invite.id} {...details} {...card} />
+      ))}
+    </div>
+  )
+}
