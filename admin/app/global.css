@@ -4,6 +4,12 @@ body {
   overflow-wrap: break-word;
 }
 
+/* Mantine's default border has too little contrast for an unchecked control. */
+.mantine-Checkbox-input:not(:checked, :disabled),
+.mantine-RadioIndicator-indicator:not([data-checked]) {
+  border-color: var(--color-outline);
+}
+
 .tabular-figures {
   font-variant-numeric: tabular-nums;
 }

@@ -24,7 +24,9 @@ export function EmptyPanel({
         title={title}
         description={description}
       >
-        {children && <EmptyState.Actions>{children}</EmptyState.Actions>}
+        {children && (
+          <EmptyState.Actions mt="sm">{children}</EmptyState.Actions>
+        )}
       </EmptyState>
     </Panel>
   )

@@ -12,3 +12,7 @@
     color: var(--color-error);
   }
 }
+
+.body {
+  gap: 2px;
+}

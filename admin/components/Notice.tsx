@@ -20,7 +20,7 @@ export function Notice({
     <Alert
       variant="default"
       role={isError ? "alert" : "note"}
-      className={classes.notice}
+      classNames={{ root: classes.notice, body: classes.body }}
       data-severity={severity}
       title={title}
       icon={

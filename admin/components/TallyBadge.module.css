@@ -26,6 +26,10 @@
 
   &[data-tally="unknown"] {
     border: 1px dashed var(--color-outline);
+    background: var(--color-surface);
     color: var(--color-on-surface-variant);
+    font-weight: 500;
+    letter-spacing: 0;
+    text-transform: none;
   }
 }

@@ -48,6 +48,7 @@ export function ImportSource({
             placeholder={t("import.pastePlaceholder")}
             rows={13}
             wrap="off"
+            styles={{ input: { tabSize: "9rem" } }}
             spellCheck={false}
             value={pastedText}
             onChange={(event) => onTextChange(event.currentTarget.value)}

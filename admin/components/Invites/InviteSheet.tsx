@@ -33,7 +33,7 @@ const InviteCard = memo(function InviteCard({
       </div>
       <QRCode
         value={pageUrl}
-        size="38mm"
+        size="42mm"
         color="#000"
         aria-label={t("invites.qrCode")}
       />

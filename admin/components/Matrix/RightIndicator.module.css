@@ -16,12 +16,12 @@
     color: var(--color-listen);
   }
 
-  /* An unassigned key is empty, and shows its icon only in the cell being edited. */
+  /* An unassigned key is empty, and shows its icon only in the row being edited. */
   &[data-on="false"] {
     border-color: var(--color-outline-variant);
     color: var(--color-outline);
 
-    [role="gridcell"]:not(:hover, :focus-visible) & svg {
+    [role="row"]:not(:hover, :focus-within) & svg {
       visibility: hidden;
     }
   }
