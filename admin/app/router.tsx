@@ -1,7 +1,9 @@
 import { createBrowserRouter, Navigate } from "react-router"
 import { Shell } from "../components/Shell/Shell"
 import { AccountsPage } from "./AccountsPage"
+import { ApiKeysPage } from "./ApiKeysPage"
 import { CrashPage, NotFoundPage } from "./errorPages"
+import { FeedsPage } from "./FeedsPage"
 import { ImportPage } from "./ImportPage"
 import { InviteSheetPage } from "./InviteSheetPage"
 import { InvitesPage } from "./InvitesPage"
@@ -10,6 +12,7 @@ import { MatrixPage } from "./MatrixPage"
 import { ProductionLayout } from "./ProductionLayout"
 import { ProductionsPage } from "./ProductionsPage"
 import { RootLayout } from "./RootLayout"
+import { TallyPage } from "./TallyPage"
 
 const PRODUCTION_PATH = "productions/:productionId"
 
@@ -25,6 +28,9 @@ const shellRoutes = [
       { path: "matrix/import", Component: ImportPage },
       { path: "invites", Component: InvitesPage },
       { path: "live", Component: LivePage },
+      { path: "feeds", Component: FeedsPage },
+      { path: "tally", Component: TallyPage },
+      { path: "api-keys", Component: ApiKeysPage },
     ],
   },
   { path: "*", Component: NotFoundPage },

@@ -5,6 +5,7 @@ import { Icon } from "./Icon"
 const TONE_COLORS = {
   active: "var(--color-on-surface)",
   inactive: "var(--color-on-surface-variant)",
+  listen: "var(--color-listen)",
   error: "var(--color-error)",
 }
 

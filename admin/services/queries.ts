@@ -5,6 +5,7 @@ import type {
 } from "@oncans/protocol/admin"
 import { useDebouncedValue } from "@mantine/hooks"
 import {
+  notifyManager,
   QueryClient,
   type QueryKey,
   useQuery,
@@ -17,6 +18,9 @@ const LIVE_DATA_KEY = "live"
 
 const LIVE_POLL_INTERVAL_MS = 300
 const MAX_LIVE_AGE_MS = 2000
+
+// With the default timeout, a second click on a matrix key can arrive before the first is rendered.
+notifyManager.setScheduler(queueMicrotask)
 
 // `networkMode`: a browser can report "offline" while a local server is reachable.
 export const queryClient = new QueryClient({

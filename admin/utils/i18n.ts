@@ -1,9 +1,10 @@
 import i18next from "i18next"
 import { initReactI18next } from "react-i18next"
 import common from "../locales/en/common.json"
+import gallery from "../locales/en/gallery.json"
 import production from "../locales/en/production.json"
 
-const translation = { ...common, ...production }
+const translation = { ...common, ...production, ...gallery }
 
 declare module "i18next" {
   interface CustomTypeOptions {

@@ -1,5 +1,12 @@
 type ProductionPage =
-  "matrix" | "matrix/import" | "invites" | "invites/sheet" | "live"
+  | "matrix"
+  | "matrix/import"
+  | "invites"
+  | "invites/sheet"
+  | "live"
+  | "feeds"
+  | "tally"
+  | "api-keys"
 
 export function getProductionPath(
   productionId: string,

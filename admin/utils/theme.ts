@@ -138,6 +138,14 @@ export const theme = createTheme({
         },
       },
     },
+    NumberInput: {
+      defaultProps: {
+        hideControls: true,
+        allowDecimal: false,
+        allowNegative: false,
+        allowLeadingZeros: false,
+      },
+    },
     Text: { defaultProps: { size: "sm" } },
   },
 })

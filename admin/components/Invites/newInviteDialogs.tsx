@@ -1,4 +1,4 @@
-import { Checkbox, Input, SegmentedControl, Text } from "@mantine/core"
+import { Checkbox, Text } from "@mantine/core"
 import { schemaResolver, useForm } from "@mantine/form"
 import {
   type AdminInvite,
@@ -14,6 +14,7 @@ import { DialogForm } from "../DialogForm"
 import { openDialog } from "../dialogs"
 import { MemberSelect } from "../MemberSelect"
 import { Notice } from "../Notice"
+import { SegmentedInput } from "../SegmentedInput"
 import { openInviteCodeDialog } from "./inviteDialogs"
 
 const DAY_MS = 24 * 60 * 60 * 1000
@@ -26,26 +27,20 @@ function getExpiryTime(validityDays: number): string {
   return new Date(Date.now() + validityDays * DAY_MS).toISOString()
 }
 
-function ValidityInput({
-  value,
-  onChange,
-}: {
-  value: number
+function ValidityInput(inputProps: {
+  value?: number
   onChange: (validityDays: number) => void
 }): ReactElement {
+  const options = VALIDITY_OPTIONS_DAYS.map((count) => ({
+    value: count,
+    label: t("counts.days", { count }),
+  }))
   return (
-    <Input.Wrapper label={t("invites.validFor")} labelElement="div">
-      <SegmentedControl
-        fullWidth
-        aria-label={t("invites.validFor")}
-        data={VALIDITY_OPTIONS_DAYS.map((count) => ({
-          value: count,
-          label: t("counts.days", { count }),
-        }))}
-        value={value}
-        onChange={onChange}
-      />
-    </Input.Wrapper>
+    <SegmentedInput
+      label={t("invites.validFor")}
+      data={options}
+      {...inputProps}
+    />
   )
 }
 
@@ -95,10 +90,7 @@ function InviteForm({
         placeholder={t("members.choose")}
         {...form.getInputProps("memberId")}
       />
-      <ValidityInput
-        value={form.values.validityDays}
-        onChange={(days) => form.setFieldValue("validityDays", days)}
-      />
+      <ValidityInput {...form.getInputProps("validityDays")} />
       <Checkbox
         {...form.getInputProps("isReusable", { type: "checkbox" })}
         label={t("invites.reusable.name")}
@@ -139,10 +131,7 @@ function InviteBatchForm({
       }
     >
       <Text>{t("invites.batchMessage")}</Text>
-      <ValidityInput
-        value={form.values.validityDays}
-        onChange={(days) => form.setFieldValue("validityDays", days)}
-      />
+      <ValidityInput {...form.getInputProps("validityDays")} />
     </DialogForm>
   )
 }

@@ -3,8 +3,11 @@ import {
   mdiAccessPoint,
   mdiAccountMultipleOutline,
   mdiGrid,
+  mdiKeyOutline,
   mdiMovieOpenOutline,
   mdiQrcode,
+  mdiVideoSwitchOutline,
+  mdiWaveform,
 } from "@mdi/js"
 import { productionRoutes } from "@oncans/protocol/admin"
 import type { ReactElement } from "react"
@@ -21,13 +24,19 @@ const PRODUCTION_PAGES = [
   { page: "live", icon: mdiAccessPoint },
 ] as const
 
+const GALLERY_PAGES = [
+  { page: "feeds", icon: mdiWaveform },
+  { page: "tally", icon: mdiVideoSwitchOutline },
+  { page: "api-keys", icon: mdiKeyOutline },
+] as const
+
 export function Navigation({
   onNavigate,
 }: {
   onNavigate: () => void
 }): ReactElement {
   const { t } = useTranslation()
-  const { productionId } = useParams()
+  const { productionId = "" } = useParams()
   const productions = useRouteQuery(productionRoutes.listProductions, {}).data
   const production = productions?.find(({ id }) => id === productionId)
 
@@ -45,6 +54,18 @@ export function Navigation({
     )
   }
 
+  function renderPageLinks(
+    pages: typeof PRODUCTION_PAGES | typeof GALLERY_PAGES,
+  ): ReactElement[] {
+    return pages.map(({ page, icon }) =>
+      renderLink(
+        getProductionPath(productionId, page),
+        icon,
+        t(`navigation.pages.${page}`),
+      ),
+    )
+  }
+
   return (
     <>
       {renderLink("/", mdiMovieOpenOutline, t("productions.title"))}
@@ -55,13 +76,11 @@ export function Navigation({
           <Text fw={700} px={10} mb={8} lineClamp={2}>
             {production.name}
           </Text>
-          {PRODUCTION_PAGES.map(({ page, icon }) =>
-            renderLink(
-              getProductionPath(production.id, page),
-              icon,
-              t(`navigation.pages.${page}`),
-            ),
-          )}
+          {renderPageLinks(PRODUCTION_PAGES)}
+          <Text size="xs" c="dimmed" px={10} mt="md" mb={6}>
+            {t("navigation.gallery")}
+          </Text>
+          {renderPageLinks(GALLERY_PAGES)}
         </>
       )}
     </>
