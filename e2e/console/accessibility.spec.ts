@@ -6,10 +6,10 @@ import {
   findLine,
   findMember,
   getButton,
-  openConsole,
   openProductionPage,
   test,
 } from "./fixtures"
+import { addTslMixer, createApiKey } from "./galleryActions"
 import { getLineHeader } from "./matrixLocators"
 
 async function findSeriousViolations(page) {
@@ -34,23 +34,27 @@ async function openWithInvite(page, production, pageName) {
 const VIEWS = {
   "sign-in": async (page) => {
     await page.goto("")
+    await chooseMenuItem(
+      page.getByRole("button", { name: "My account" }),
+      "Sign out",
+    )
     await getButton(page, "Sign in").click()
     await page.getByText("Required").first().waitFor()
   },
   productions: async (page) => {
-    await openConsole(page)
+    await page.goto("")
     await page.getByRole("link", { name: "Evening News" }).waitFor()
   },
   "new production": async (page) => {
-    await openConsole(page)
+    await page.goto("")
     await openDialog(page, "New production")
   },
   accounts: async (page) => {
-    await openConsole(page, "accounts")
+    await page.goto("accounts")
     await page.getByRole("table").waitFor()
   },
   "new account": async (page) => {
-    await openConsole(page, "accounts")
+    await page.goto("accounts")
     await openDialog(page, "New account")
   },
   matrix: async (page, production) => {
@@ -86,8 +90,29 @@ const VIEWS = {
     await openProductionPage(page, production, "live")
     await page.getByText("Talking on Cameras").waitFor()
   },
+  "programme feeds": async (page, production) => {
+    await openProductionPage(page, production, "feeds")
+    await page.getByText("No feed").waitFor()
+  },
+  "feed command": async (page, production) => {
+    await openProductionPage(page, production, "feeds")
+    await openDialog(page, "Get the command")
+  },
+  "mixer tally": async (page, production) => {
+    await openProductionPage(page, production, "tally")
+    await addTslMixer(page)
+  },
+  "input mapping": async (page, production) => {
+    await openProductionPage(page, production, "tally")
+    await addTslMixer(page)
+    await openDialog(page, "Map inputs")
+  },
+  "API keys": async (page, production) => {
+    await openProductionPage(page, production, "api-keys")
+    await createApiKey(page)
+  },
   "not found": async (page) => {
-    await openConsole(page, "unknown")
+    await page.goto("unknown")
     await page.getByText("Page not found").waitFor()
   },
 }

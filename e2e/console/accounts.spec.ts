@@ -8,7 +8,6 @@ import {
   expect,
   getButton,
   getTableRow,
-  openConsole,
   selectOption,
   submitDialog,
   test,
@@ -44,7 +43,7 @@ async function fillPasswordForm(page, currentPassword) {
 }
 
 test.beforeEach(async ({ page }) => {
-  await openConsole(page, "accounts")
+  await page.goto("accounts")
 })
 
 test("a new account can sign in", async ({ page, server }) => {

@@ -48,6 +48,12 @@ test("the preview names the lines that the import adds", async ({ page }) => {
   ).toBeVisible()
 })
 
+test("the page's example is a valid crew list", async ({ page }) => {
+  await previewPastedRows(page, [[await page.getByRole("code").textContent()]])
+
+  await expect(page.getByText("2 to add, 1 to update")).toBeVisible()
+})
+
 test("the preview changes nothing", async ({ page, production }) => {
   await previewPastedRows(page, [HEADER, ["Runner", "crew", "Floor"]])
   await expect(getButton(page, "Import 1 member")).toBeVisible()

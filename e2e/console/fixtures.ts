@@ -1,50 +1,58 @@
-import { test as baseTest, expect } from "@playwright/test"
-import { getChromiumLaunchOptions } from "@/dev/chromium"
 import { connectSocket } from "@/dev/socketClient/connect"
-import {
-  createProduction,
-  startTestServer,
-  TEST_ADMINISTRATOR,
-} from "@/dev/testServer"
+import { createProduction } from "@/dev/testServer"
+import { test as baseTest, expect } from "../support/fixtures"
 
 /**
  * Every test opens the console at this name, which Chromium maps to loopback. As
  * at a venue, the origin is then not a secure context.
  */
-const VENUE_HOSTNAME = "comms.test"
+const VENUE_HOSTNAME = "comms.internal"
 
 export const test = baseTest.extend({
   launchOptions: [
-    getChromiumLaunchOptions([
-      `--host-resolver-rules=MAP ${VENUE_HOSTNAME} 127.0.0.1`,
-      "--no-proxy-server",
-    ]),
+    async ({ launchOptions }, provideFixture) => {
+      const args = [
+        ...launchOptions.args,
+        `--host-resolver-rules=MAP ${VENUE_HOSTNAME} 127.0.0.1`,
+        "--no-proxy-server",
+      ]
+      await provideFixture({ ...launchOptions, args })
+    },
     { scope: "worker" },
   ],
   viewport: { width: 1366, height: 768 },
   contextOptions: { reducedMotion: "reduce" },
 
-  /** The real server, on a database that has only an administrator. */
-  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's dependencies from this pattern.
-  server: async ({}, provide) => {
-    const server = await startTestServer()
-    await provide(server)
-    await server.close()
+  baseURL: async ({ server }, provideFixture) => {
+    await provideFixture(`http://${VENUE_HOSTNAME}:${server.port}/console/`)
   },
 
-  baseURL: async ({ server }, provide) => {
-    await provide(`http://${VENUE_HOSTNAME}:${server.port}/console/`)
+  /** The administrator is signed in. */
+  storageState: async ({ server, baseURL }, provideFixture) => {
+    const value = JSON.stringify({
+      state: { token: server.admin.token },
+      version: 1,
+    })
+    await provideFixture({
+      cookies: [],
+      origins: [
+        {
+          origin: new URL(baseURL).origin,
+          localStorage: [{ name: "oncans.console.session", value }],
+        },
+      ],
+    })
   },
 
   /** Fails the test on an uncaught exception in the console. */
-  page: async ({ page }, provide) => {
-    await provide(page)
+  page: async ({ page }, provideFixture) => {
+    await provideFixture(page)
     expect(await page.pageErrors()).toEqual([])
   },
 
   /** The studio show template, named "Evening News". */
-  production: async ({ server }, provide) => {
-    await provide(
+  production: async ({ server }, provideFixture) => {
+    await provideFixture(
       await createProduction(server.admin, { template: "studioShow" }),
     )
   },
@@ -60,24 +68,8 @@ export function getTableRow(page, text) {
   return page.getByRole("row").filter({ hasText: text })
 }
 
-export async function submitSignIn(
-  page,
-  { email, password } = TEST_ADMINISTRATOR,
-) {
-  await page.getByLabel("Email").fill(email)
-  await page.getByLabel("Password", { exact: true }).fill(password)
-  await getButton(page, "Sign in").click()
-}
-
-/** Opens `path`, which is relative to /console/, as the administrator. */
-export async function openConsole(page, path = "") {
-  await page.goto(path)
-  await submitSignIn(page)
-  await expect(getButton(page, "Sign in")).toBeHidden()
-}
-
 export function openProductionPage(page, production, pageName) {
-  return openConsole(page, `productions/${production.id}/${pageName}`)
+  return page.goto(`productions/${production.id}/${pageName}`)
 }
 
 export async function chooseMenuItem(menuButton, name) {

@@ -87,7 +87,8 @@ test("the last of several unsaved clicks on a key wins", async ({
 }) => {
   const releaseEdits = await delayCellEdits(page)
 
-  await getTalkKey(page, "Camera 1", "Floor").click({ clickCount: 3, delay: 1 })
+  await getTalkKey(page, "Camera 1", "Floor").click({ clickCount: 3 })
+  await expect(page.getByText("Saving…")).toBeVisible()
   releaseEdits()
 
   await expect(page.getByText("Saving…")).toBeHidden()

@@ -1,4 +1,4 @@
-import { expect, getButton, openConsole, test } from "./fixtures"
+import { expect, getButton, test } from "./fixtures"
 
 const API_URL = "**/admin/**"
 
@@ -7,7 +7,7 @@ async function disconnectServer(page) {
 }
 
 test.beforeEach(async ({ page }) => {
-  await openConsole(page)
+  await page.goto("")
   await expect(page.getByText("No productions yet")).toBeVisible()
 })
 

@@ -3,7 +3,6 @@ import {
   chooseMenuItem,
   expect,
   getButton,
-  openConsole,
   openProductionPage,
   submitDialog,
   test,
@@ -20,7 +19,7 @@ async function fillNewProductionForm(page, name) {
 }
 
 test("a blank production opens an empty matrix", async ({ page }) => {
-  await openConsole(page)
+  await page.goto("")
 
   await fillNewProductionForm(page, "Election Night")
   await page.getByRole("radio", { name: "Blank" }).click()
@@ -36,7 +35,7 @@ for (const [name, expectedError] of [
   test(`an invalid name shows "${expectedError}" at its field`, async ({
     page,
   }) => {
-    await openConsole(page)
+    await page.goto("")
 
     await fillNewProductionForm(page, name)
     await getButton(page, "Create production").click()
@@ -51,7 +50,7 @@ test("a name with markup and interpolation syntax stays text", async ({
   page,
 }) => {
   const name = "<b>A & B</b> {{name}} $t(app.name) $&"
-  await openConsole(page)
+  await page.goto("")
   await fillNewProductionForm(page, name)
   await submitDialog(page, "Create production")
   await page.getByRole("link", { name: "Productions" }).click()

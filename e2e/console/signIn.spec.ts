@@ -1,13 +1,19 @@
 import { createSignedInAccount, TEST_ADMINISTRATOR } from "@/dev/testServer"
-import {
-  chooseMenuItem,
-  expect,
-  getButton,
-  openConsole,
-  openProductionPage,
-  submitSignIn,
-  test,
-} from "./fixtures"
+import { chooseMenuItem, expect, getButton, test } from "./fixtures"
+
+test.use({ storageState: { cookies: [], origins: [] } })
+
+async function submitSignIn(page, { email, password }) {
+  await page.getByLabel("Email").fill(email)
+  await page.getByLabel("Password", { exact: true }).fill(password)
+  await getButton(page, "Sign in").click()
+}
+
+async function signIn(page, path = "") {
+  await page.goto(path)
+  await submitSignIn(page, TEST_ADMINISTRATOR)
+  await expect(page.getByRole("navigation")).toBeVisible()
+}
 
 async function waitForToken(page) {
   const response = await page.waitForResponse("**/auth/login")
@@ -42,7 +48,7 @@ test("the console requests nothing from another origin", async ({
   const origins = new Set()
   page.on("request", (request) => origins.add(new URL(request.url()).origin))
 
-  await openProductionPage(page, production, "matrix")
+  await signIn(page, `productions/${production.id}/matrix`)
   await expect(page.getByRole("grid")).toBeVisible()
 
   expect([...origins]).toEqual([new URL(baseURL).origin])
@@ -69,7 +75,7 @@ test("an account that is not an administrator is refused", async ({
 })
 
 test("the session survives a reload", async ({ page }) => {
-  await openConsole(page, "accounts")
+  await signIn(page, "accounts")
 
   await page.reload()
 
@@ -77,7 +83,7 @@ test("the session survives a reload", async ({ page }) => {
 })
 
 test("a corrupt stored session shows the sign-in form", async ({ page }) => {
-  await openConsole(page)
+  await signIn(page)
   await page.evaluate(() =>
     localStorage.setItem("oncans.console.session", '{"state":{"token":7'),
   )
@@ -90,7 +96,7 @@ test("a corrupt stored session shows the sign-in form", async ({ page }) => {
 test("an expired token is refreshed without a new sign-in", async ({
   page,
 }) => {
-  const [token] = await Promise.all([waitForToken(page), openConsole(page)])
+  const [token] = await Promise.all([waitForToken(page), signIn(page)])
   await page.route("**/admin/**", (route) =>
     route.request().headers().authorization === `Bearer ${token}`
       ? route.fulfill({ status: 401 })
@@ -106,7 +112,7 @@ test("a revoked token returns to the sign-in form", async ({
   page,
   server,
 }) => {
-  const [token] = await Promise.all([waitForToken(page), openConsole(page)])
+  const [token] = await Promise.all([waitForToken(page), signIn(page)])
 
   await server.sendRequest("POST", "/auth/logout", { token })
 
@@ -114,7 +120,7 @@ test("a revoked token returns to the sign-in form", async ({
 })
 
 test("Sign out revokes the token", async ({ page, server }) => {
-  const [token] = await Promise.all([waitForToken(page), openConsole(page)])
+  const [token] = await Promise.all([waitForToken(page), signIn(page)])
 
   await chooseMenuItem(
     page.getByRole("button", { name: "My account" }),
