@@ -49,8 +49,6 @@ export const configMessageSchema = z.object({
 })
 export type ConfigMessage = z.infer<typeof configMessageSchema>
 
-export type SocketErrorCode = "invalid_message" | "forbidden" | "not_found"
-
 export const serverMessageSchema = z.discriminatedUnion("type", [
   configMessageSchema,
   z.object({ type: z.literal("roster"), members: z.array(memberSchema) }),

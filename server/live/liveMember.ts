@@ -53,6 +53,7 @@ export class LiveMember {
     this.role = config.role
     this.userId = config.userId
     this.lines = getEffectiveLines(config, productionLines)
+    this.connection?.enforceRights()
   }
 
   /** `target` is a line id or `priority`. */

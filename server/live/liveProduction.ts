@@ -6,6 +6,7 @@ import {
 } from "@oncans/protocol"
 import type { FastifyBaseLogger } from "fastify"
 import { ApiError, requireFound } from "../http/apiError"
+import { getChangedMembers } from "./changedMembers"
 import type { Clock } from "./clock"
 import { type Admission, Connection } from "./connection"
 import { CallPublisher } from "./control/callPublisher"
@@ -18,11 +19,7 @@ import { AudioRouter, type FrameCounters } from "./media/audioRouter"
 import { type Feed, type FeedEndReason, Feeds } from "./media/feeds"
 import { RoutingTable } from "./media/routingTable"
 import { SourceIdPool } from "./media/sourceIdPool"
-import type {
-  LineConfig,
-  MemberConfig,
-  ProductionConfig,
-} from "./productionConfig"
+import type { LineConfig, ProductionConfig } from "./productionConfig"
 
 export interface ProductionServices {
   clock: Clock
@@ -38,8 +35,13 @@ export interface ProductionStatus {
   liveFeedLineIds: string[]
 }
 
+function getConnections(members: readonly LiveMember[]): Connection[] {
+  return members.flatMap(({ connection }) => connection ?? [])
+}
+
 /** One production's members, connections and feeds. Every method is synchronous. */
 export class LiveProduction {
+  private config: ProductionConfig
   private members = new Map<string, LiveMember>()
   /** By member id: the connections that have received `config` and `roster`. */
   private readonly connections = new Map<string, Connection>()
@@ -51,7 +53,7 @@ export class LiveProduction {
   private readonly feeds: Feeds
 
   constructor(
-    private config: ProductionConfig,
+    config: ProductionConfig,
     readonly services: ProductionServices,
   ) {
     this.calls = new CallPublisher(this.connections, services.clock)
@@ -59,6 +61,7 @@ export class LiveProduction {
     this.feeds = new Feeds(this.router, this.sourceIds, () =>
       this.publishFeeds(),
     )
+    this.config = { ...config, members: [] }
     this.applyConfig(config)
   }
 
@@ -123,8 +126,7 @@ export class LiveProduction {
       event.targetId === null
         ? this.listMembers()
         : [this.getMember(event.targetId)]
-    const receivers = targets.flatMap(({ connection }) => connection ?? [])
-    sendEvent(receivers, event, fromId, this.services.clock)
+    sendEvent(getConnections(targets), event, fromId, this.services.clock)
   }
 
   updateRouting(connection: Connection): void {
@@ -146,9 +148,7 @@ export class LiveProduction {
     connection.publishConfig(this.config)
     this.roster.sendRoster(connection, this.listMembers())
     this.connections.set(member.id, connection)
-    connection.publishFeeds(this.feeds.getLiveLineIds())
-    this.calls.updateReceiver(connection)
-    this.updateRouting(connection)
+    this.updateReceiver(connection)
 
     socket.startReceiving({
       onText: (text) => handleClientText(this, connection, text),
@@ -161,28 +161,25 @@ export class LiveProduction {
 
   /** Ends only what `config` no longer permits, and sends only what has changed. */
   applyConfig(config: ProductionConfig): void {
+    const changedConfigs = getChangedMembers(this.config, config)
     this.disconnectFormerMembers(config)
     this.config = config
     this.members = new Map(
-      config.members.map((memberConfig) => {
-        const member =
-          this.members.get(memberConfig.id) ?? this.createMember(memberConfig)
-        member.applyConfig(memberConfig, config.lines)
-        return [member.id, member]
-      }),
+      config.members.map(({ id, tally }) => [
+        id,
+        this.members.get(id) ?? this.createMember(id, tally),
+      ]),
     )
-
-    for (const connection of this.connections.values()) {
-      connection.enforceRights()
-      connection.publishConfig(config)
-      this.updateRouting(connection)
-    }
-    for (const member of this.members.values()) this.publishMember(member)
-    for (const connection of this.connections.values()) {
-      this.calls.updateReceiver(connection)
+    for (const memberConfig of changedConfigs) {
+      this.getMember(memberConfig.id).applyConfig(memberConfig, config.lines)
     }
     this.feeds.endFeedsWithoutLine(config.lines)
-    this.publishFeeds()
+
+    const changedMembers = changedConfigs.map(({ id }) => this.getMember(id))
+    const connections = getConnections(changedMembers)
+    for (const connection of connections) connection.publishConfig(config)
+    for (const member of changedMembers) this.publishMember(member)
+    for (const connection of connections) this.updateReceiver(connection)
   }
 
   close(code: number): void {
@@ -193,7 +190,13 @@ export class LiveProduction {
     this.feeds.close()
   }
 
-  private createMember({ id, tally }: MemberConfig): LiveMember {
+  private updateReceiver(connection: Connection): void {
+    connection.publishFeeds(this.feeds.getLiveLineIds())
+    this.calls.updateReceiver(connection)
+    this.updateRouting(connection)
+  }
+
+  private createMember(id: string, tally: KnownTally): LiveMember {
     const tallyState = new TallyState(tally, (value) =>
       this.services.saveTally(id, value),
     )
@@ -205,8 +208,9 @@ export class LiveProduction {
       config.members.map(({ id, userId }) => [id, userId]),
     )
     for (const { id, userId, connection } of this.members.values()) {
-      if (userIds.get(id) !== userId)
+      if (userIds.get(id) !== userId) {
         connection?.socket.close(CLOSE_CODE.notMember)
+      }
       if (!userIds.has(id)) this.roster.publishDeletion(id)
     }
   }
