@@ -19,7 +19,7 @@ import { CallSignalKey } from "./CallSignalKey"
 import type { TileFrame } from "./gridLayout"
 import { ListenKey } from "./ListenKey"
 import { TalkKey } from "./TalkKey"
-import { getTileMetrics } from "./tileMetrics"
+import { getNameLineCount, getTileMetrics } from "./tileMetrics"
 import { type LineActivity, useLineActivity } from "./useLineActivity"
 
 const METER_PROPS = { floorDb: -60, segmentCount: 16 }
