@@ -93,6 +93,8 @@ export interface AudioService {
   setSystemVolume: (volume: number) => void
   /** Starts audio again after an interruption or a failure. */
   resumeAudio: () => void
+  /** Clears `isSpeakerBlocked`, so that comms play on the loudspeaker. */
+  allowSpeaker: () => void
 }
 
 export interface PermissionService {

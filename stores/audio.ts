@@ -15,6 +15,8 @@ export interface AudioState {
   headset: HeadsetRoute | null
   /** The system moved audio from a connected headset to the loudspeaker, so playback is muted. */
   isHeadsetDropped: boolean
+  /** A device without an earpiece has lost its headset, so playback is muted until `allowSpeaker`. */
+  isSpeakerBlocked: boolean
 }
 
 export function createAudioStore(): StoreApi<AudioState> {
@@ -27,6 +29,7 @@ export function createAudioStore(): StoreApi<AudioState> {
     availableRoutes: [],
     headset: null,
     isHeadsetDropped: false,
+    isSpeakerBlocked: false,
   }))
 }
 

@@ -128,8 +128,11 @@ export class FakeAudioEngine implements AudioEngine {
     this.availableRoutes = this.availableRoutes.filter(
       (route) => route !== headset,
     )
+    const builtInRoute = this.availableRoutes.includes("earpiece")
+      ? "earpiece"
+      : "speaker"
     this.forceRoute(
-      this.activeRoute === headset ? "earpiece" : this.activeRoute,
+      this.activeRoute === headset ? builtInRoute : this.activeRoute,
     )
   }
 

@@ -115,5 +115,6 @@ export function createAudioService(context: ClientContext): AudioService {
     getSystemVolume: () => audioEngine.getSystemVolume(),
     setSystemVolume: (volume) => audioEngine.setSystemVolume(volume),
     resumeAudio,
+    allowSpeaker: () => stores.audio.setState({ isSpeakerBlocked: false }),
   }
 }

@@ -34,13 +34,12 @@ function getLineGains(stores: Stores): Record<string, number> {
 
 /** Comms must never play aloud on set because the system changed the route. */
 function isSpeakerUnintended(stores: Stores): boolean {
-  const { activeRoute, availableRoutes, isHeadsetDropped } =
+  const { activeRoute, availableRoutes, isHeadsetDropped, isSpeakerBlocked } =
     stores.audio.getState()
   if (activeRoute !== "speaker") return false
+  if (isHeadsetDropped || isSpeakerBlocked) return true
   const { route } = stores.settings.getState().audio
-  return (
-    isHeadsetDropped || chooseRoute(null, route, availableRoutes) !== "speaker"
-  )
+  return chooseRoute(null, route, availableRoutes) !== "speaker"
 }
 
 function isPlaybackMuted(stores: Stores): boolean {

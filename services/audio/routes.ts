@@ -23,9 +23,9 @@ export function followRoutes({
 
   function requestRoute(): void {
     retryTimer.cancel()
-    const { status, headset, activeRoute, availableRoutes } =
+    const { status, headset, activeRoute, availableRoutes, isSpeakerBlocked } =
       stores.audio.getState()
-    if (status !== "running" || activeRoute === null) return
+    if (status !== "running" || activeRoute === null || isSpeakerBlocked) return
 
     // This is requested even if it is active, to replace a request that is still pending.
     const route = chooseRoute(
@@ -59,12 +59,18 @@ export function followRoutes({
 
     const wasOnHeadset =
       previous.activeRoute === headset || previous.isHeadsetDropped
+    const hasLostHeadset =
+      headset === null &&
+      (previous.headset !== null || previous.isSpeakerBlocked)
+    const preferredRoute = stores.settings.getState().audio.route
     stores.audio.setState({
       activeRoute,
       availableRoutes,
       headset,
       isHeadsetDropped:
         headset !== null && wasOnHeadset && activeRoute === "speaker",
+      isSpeakerBlocked:
+        hasLostHeadset && !availableRoutes.includes(preferredRoute),
     })
     requestRoute()
   }
@@ -76,6 +82,7 @@ export function followRoutes({
       availableRoutes: [],
       headset: null,
       isHeadsetDropped: false,
+      isSpeakerBlocked: false,
     })
   }
 
@@ -86,6 +93,11 @@ export function followRoutes({
   watchStores(
     [stores.settings],
     () => stores.settings.getState().audio.route,
+    requestRoute,
+  )
+  watchStores(
+    [stores.audio],
+    () => stores.audio.getState().isSpeakerBlocked,
     requestRoute,
   )
   watchStores(

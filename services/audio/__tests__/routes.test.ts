@@ -1,4 +1,4 @@
-import { describe, expect, it } from "vitest"
+import { describe, expect, it, vi } from "vitest"
 import { createFakeAdapters } from "@/dev/fakes/fakeAdapters"
 import {
   createScriptedClient,
@@ -120,4 +120,46 @@ it("plays on the loudspeaker of a device without an earpiece", async () => {
 
   expect(getActiveRoute(phone)).toBe("speaker")
   expect(adapters.audioEngine.playbackMix.isMuted).toBe(false)
+})
+
+describe("a device without an earpiece that loses its headset", () => {
+  async function disconnectTabletHeadset(route) {
+    const adapters = createFakeAdapters()
+    adapters.audioEngine.availableRoutes = ["speaker"]
+    const tablet = await createClientWithSettings({ route }, { adapters })
+    await connectHeadset(tablet, "wired")
+    adapters.audioEngine.disconnectHeadset("wired")
+    await flushPromises()
+    return tablet
+  }
+
+  it("mutes playback", async () => {
+    const { adapters } = await disconnectTabletHeadset("earpiece")
+
+    expect(adapters.audioEngine.playbackMix.isMuted).toBe(true)
+  })
+
+  it("plays on the loudspeaker if that is the chosen route", async () => {
+    const { adapters } = await disconnectTabletHeadset("speaker")
+
+    expect(adapters.audioEngine.playbackMix.isMuted).toBe(false)
+  })
+
+  it("plays on the loudspeaker once the user allows it", async () => {
+    const { client, adapters } = await disconnectTabletHeadset("earpiece")
+    const selectRoute = vi.spyOn(adapters.audioEngine, "selectRoute")
+
+    client.audio.allowSpeaker()
+
+    expect(selectRoute).toHaveBeenCalledWith("speaker")
+    expect(adapters.audioEngine.playbackMix.isMuted).toBe(false)
+  })
+
+  it("plays again when a headset is connected", async () => {
+    const tablet = await disconnectTabletHeadset("earpiece")
+
+    await connectHeadset(tablet, "wired")
+
+    expect(tablet.adapters.audioEngine.playbackMix.isMuted).toBe(false)
+  })
 })
