@@ -66,6 +66,8 @@ export type AudioEngineEvent =
     }
   /** Both volume keys act as one. `timestampMs` is on the clock of `Timers.getMonotonicMs`. */
   | { type: "volumeKey"; isDown: boolean; timestampMs: number }
+  /** The system has interrupted a press, so its key-up may never arrive. */
+  | { type: "volumeKeyCancelled" }
   | { type: "headsetButton" }
   | { type: "notificationAction"; action: "talk" | "leave" }
   /** Audio has paused, and the engine has cleared its talk targets. */

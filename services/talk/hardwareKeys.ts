@@ -71,14 +71,22 @@ export function followHardwareKeys(
     holdTimer.start(handleHoldTimeout, MAX_VOLUME_KEY_HOLD_MS)
   }
 
-  function handleKeyUp(timestampMs: number): void {
+  function clearKeyDown(): void {
     isVolumeKeyDown = false
     const { keyTest } = stores.controls.getState()
     if (keyTest)
       stores.controls.setState({
         keyTest: { ...keyTest, isVolumeKeyDown: false },
       })
+  }
 
+  function handleKeyCancel(): void {
+    clearKeyDown()
+    cancelHold()
+  }
+
+  function handleKeyUp(timestampMs: number): void {
+    clearKeyDown()
     const keyId = heldLineId
     if (keyId === null) return
     holdTimer.cancel()
@@ -105,6 +113,7 @@ export function followHardwareKeys(
 
   events.on("audioEngineEvent", (event) => {
     if (event.type === "headsetButton") handleHeadsetButton()
+    if (event.type === "volumeKeyCancelled") handleKeyCancel()
     if (event.type !== "volumeKey") return
     if (event.isDown) handleKeyDown(event.timestampMs)
     else handleKeyUp(event.timestampMs)
@@ -121,10 +130,8 @@ export function followHardwareKeys(
     areKeysEnabled,
     (isEnabled) => {
       adapters.audioEngine.setHardwareKeysEnabled(isEnabled)
-      if (isEnabled) return
       // Disabled keys may report no key-up.
-      isVolumeKeyDown = false
-      cancelHold()
+      if (!isEnabled) handleKeyCancel()
     },
   )
 }

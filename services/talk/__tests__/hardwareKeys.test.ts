@@ -59,6 +59,27 @@ describe("the volume keys", () => {
     expect(getMode(phone, "cameras")).toBe("latched")
   })
 
+  it("end talk without a latch when the system cancels a second tap", async () => {
+    const phone = await createHardwareClient()
+    pressVolumeKey(phone)
+    releaseVolumeKey(phone)
+    pressVolumeKey(phone)
+
+    phone.adapters.audioEngine.emitEvent({ type: "volumeKeyCancelled" })
+
+    expect(getTargets(phone)).toEqual([])
+  })
+
+  it("accept a press after a cancelled one", async () => {
+    const phone = await createHardwareClient()
+    pressVolumeKey(phone)
+    phone.adapters.audioEngine.emitEvent({ type: "volumeKeyCancelled" })
+
+    pressVolumeKey(phone)
+
+    expect(getTargets(phone)).toEqual(["cameras"])
+  })
+
   it("keep talk open after a touch on the same key is released", async () => {
     const phone = await createHardwareClient()
     pressVolumeKey(phone)
