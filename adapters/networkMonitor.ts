@@ -7,14 +7,23 @@ export function createNetworkMonitor(
 ): NetworkMonitor {
   // The reachability probe would poll a third party's server.
   NetInfo.configure({ reachabilityShouldRun: () => false })
+  let isWifiPreferred = false
 
   return {
-    addListener: (listener) =>
-      NetInfo.addEventListener(({ isConnected }) => {
-        if (isConnected !== null) listener({ isConnected })
-      }),
+    addListener: (listener) => {
+      let isDefaultCellular = false
+      return NetInfo.addEventListener(({ isConnected, type }) => {
+        if (isConnected === null) return
+        if (isConnected) isDefaultCellular = type === "cellular"
+        // NetInfo follows the default network, which is cellular if Wi-Fi has no internet access.
+        // Its loss does not affect a socket on Wi-Fi.
+        if (!isConnected && isDefaultCellular && isWifiPreferred) return
+        listener({ isConnected })
+      })
+    },
     // iOS reaches a local address over Wi-Fi by itself.
     setWifiPreferred: async (isPreferred) => {
+      isWifiPreferred = isPreferred
       await androidModule?.setWifiPreferred(isPreferred)
     },
   }
