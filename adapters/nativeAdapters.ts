@@ -4,6 +4,7 @@ import { getLocales } from "expo-localization"
 import { androidModule, commonModule } from "@/modules/intercom-audio"
 import type { DeviceAdapters } from "@/services/device/deviceAdapters"
 import { createAudioEngine } from "./audioEngine"
+import { replaceDefaultBackAction } from "./backButton"
 import { foregroundMonitor } from "./foregroundMonitor"
 import { keepAwake } from "./keepAwake"
 import { links } from "./links"
@@ -16,6 +17,7 @@ import { createVibration } from "./vibration"
 
 /** Call it once: the adapters listen to the native module for the life of the runtime. */
 export function createNativeAdapters(): DeviceAdapters {
+  if (androidModule) replaceDefaultBackAction(androidModule)
   const timers = androidModule ? createAndroidTimers(androidModule) : iosTimers
 
   return {
