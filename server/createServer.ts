@@ -9,6 +9,10 @@ import { Database } from "./database/database"
 import { createId } from "./database/ids"
 import { InstanceLock } from "./database/instanceLock"
 import { migrateDatabase } from "./database/migrate"
+import { apiKeyApi } from "./gallery/apiKeyApi"
+import { controlApi } from "./gallery/controlApi"
+import { Equipment } from "./gallery/equipment"
+import { feedApi } from "./gallery/feedApi"
 import { consoleFiles } from "./http/consoleFiles"
 import { type AppOptions, createApp } from "./http/createApp"
 import { addOpenApi } from "./http/openApi"
@@ -23,10 +27,13 @@ import { metricsApi } from "./metrics/metricsApi"
 import { createDatabaseLiveStorage } from "./productions/databaseLiveStorage"
 import { productionApi } from "./productions/productionApi"
 import { schedulePurge } from "./purge"
+import { tallySourceApi } from "./tally/tallySourceApi"
 import { userApi } from "./users/userApi"
 
 export interface ServerOptions extends AppOptions {
   databaseUrl: string
+  /** The local address on which tally sources listen. */
+  host: string
   metricsToken?: string
   clock?: Clock
   /** Another server took over the database, and this one has closed itself. */
@@ -40,7 +47,7 @@ export interface Server extends ServerContext {
 async function addRoutes(
   app: FastifyInstance,
   context: ServerContext,
-  metricsToken: string | undefined,
+  { host, metricsToken }: ServerOptions,
 ): Promise<void> {
   await addOpenApi(app)
   addAdminGuard(app, context)
@@ -55,6 +62,10 @@ async function addRoutes(
   await app.register(matrixApi, context)
   await app.register(inviteApi, context)
   await app.register(crewImportApi, context)
+  await app.register(apiKeyApi, context)
+  await app.register(controlApi, context)
+  await app.register(feedApi, context)
+  await app.register(tallySourceApi, { ...context, host })
   await app.register(metricsApi, { ...context, metricsToken })
   await app.register(consoleFiles)
 }
@@ -64,11 +75,16 @@ async function addRoutes(
  * `app.listen`. `app.close` releases everything.
  */
 export async function createServer(options: ServerOptions): Promise<Server> {
-  const { databaseUrl, clock = systemClock, onDisplaced } = options
+  const { databaseUrl, host, clock = systemClock, onDisplaced } = options
   const app = await createApp(options)
   const database = new Database(databaseUrl)
   const storage = createDatabaseLiveStorage(database)
   const hub = new LiveHub({ storage, logger: app.log, clock })
+  const equipment = new Equipment(database, hub, {
+    host,
+    clock,
+    logger: app.log,
+  })
   const instanceLock = new InstanceLock({
     databaseUrl,
     logger: app.log,
@@ -77,6 +93,7 @@ export async function createServer(options: ServerOptions): Promise<Server> {
     onLost: (error) => app.close(() => onDisplaced?.(error)),
   })
   app.addHook("onClose", async () => {
+    await equipment.close()
     await database.close()
     instanceLock.release()
   })
@@ -84,13 +101,19 @@ export async function createServer(options: ServerOptions): Promise<Server> {
   try {
     await instanceLock.acquire()
     await migrateDatabase(databaseUrl)
+    await equipment.loadFromDatabase()
   } catch (error) {
     await Promise.all([hub.close(), app.close()])
     throw error
   }
 
-  const context = { database, hub, revision: { current: createId() } }
+  const context = {
+    database,
+    hub,
+    equipment,
+    revision: { current: createId() },
+  }
   schedulePurge(app, context, clock)
-  await addRoutes(app, context, options.metricsToken)
+  await addRoutes(app, context, options)
   return { app, ...context }
 }

@@ -14,6 +14,7 @@ async function runServer(): Promise<void> {
 
   const { app } = await createServer({
     databaseUrl: environment.DATABASE_URL,
+    host,
     logger: createLogger(environment.LOG_LEVEL),
     publicUrl: environment.PUBLIC_URL,
     tls: loadTlsFiles(environment),

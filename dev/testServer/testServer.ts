@@ -21,7 +21,7 @@ export const TEST_ADMINISTRATOR: LoginRequest = {
   password: "test-admin-password",
 }
 
-export interface RealServerOptions extends ServerOptions {
+export interface RealServerOptions extends Omit<ServerOptions, "host"> {
   host?: string
   port?: number
 }
@@ -48,7 +48,7 @@ export async function startRealServer({
   port: requestedPort = 0,
   ...options
 }: RealServerOptions): Promise<RealServer> {
-  const server = await createServer(options)
+  const server = await createServer({ ...options, host })
   const { app } = server
   // The browser preview runs on another origin.
   await app.register(cors, {

@@ -9,6 +9,8 @@ export const DEFAULT_VMIX_PORT = 8099
 export const tallyProtocolSchema = z.enum(["tsl31", "tsl50", "vmix"])
 export type TallyProtocol = z.infer<typeof tallyProtocolSchema>
 
+export const tallyTransportSchema = z.enum(["tcp", "udp"])
+
 export const INPUT_INDEX_RANGES: Record<
   TallyProtocol,
   { min: number; max: number }
@@ -33,7 +35,7 @@ const tallySourceFieldsSchema = z.object({
       z.union([z.hostname(), z.ipv6()], "Must be an IP address or a host name"),
     ),
   /** TSL only. */
-  transport: z.enum(["tcp", "udp"]),
+  transport: tallyTransportSchema,
   /** TSL only. */
   listenPort: portSchema.nullable(),
   /** TSL 3.1 only. The other number is preview. */

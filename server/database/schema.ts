@@ -1,5 +1,9 @@
 import { knownTallySchema, lineKindSchema, roleSchema } from "@oncans/protocol"
-import type { Assignment } from "@oncans/protocol/admin"
+import {
+  type Assignment,
+  tallyProtocolSchema,
+  tallyTransportSchema,
+} from "@oncans/protocol/admin"
 import {
   type AnyPgColumn,
   boolean,
@@ -8,6 +12,7 @@ import {
   jsonb,
   pgEnum,
   pgTable,
+  primaryKey,
   text,
   timestamp,
   unique,
@@ -19,6 +24,14 @@ const SET_NULL = { onDelete: "set null" } as const
 export const roleEnum = pgEnum("member_role", roleSchema.enum)
 export const lineKindEnum = pgEnum("line_kind", lineKindSchema.enum)
 export const tallyEnum = pgEnum("tally", knownTallySchema.enum)
+export const tallyProtocolEnum = pgEnum(
+  "tally_protocol",
+  tallyProtocolSchema.enum,
+)
+export const tallyTransportEnum = pgEnum(
+  "tally_transport",
+  tallyTransportSchema.enum,
+)
 
 /** A user with no row in `accounts` is a guest, who joined by invite. */
 export const users = pgTable("users", { id: text().primaryKey() })
@@ -138,4 +151,48 @@ export const redemptions = pgTable(
     createdAt: timestamp({ withTimezone: true }).notNull(),
   },
   (table) => [index().on(table.inviteId, table.keyHash)],
+)
+
+export const apiKeys = pgTable("api_keys", {
+  id: text().primaryKey(),
+  productionId: text()
+    .notNull()
+    .references(() => productions.id, CASCADE),
+  name: text().notNull(),
+  hash: text().notNull().unique(),
+  createdAt: timestamp({ withTimezone: true }).notNull().defaultNow(),
+})
+export type ApiKeyRow = typeof apiKeys.$inferSelect
+
+export const tallySources = pgTable("tally_sources", {
+  id: text().primaryKey(),
+  productionId: text()
+    .notNull()
+    .references(() => productions.id, CASCADE),
+  protocol: tallyProtocolEnum().notNull(),
+  mixerHost: text().notNull(),
+  transport: tallyTransportEnum().notNull(),
+  listenPort: integer(),
+  programTallyNumber: integer().$type<1 | 2>().notNull(),
+  mixerPort: integer().notNull(),
+  createdAt: timestamp({ withTimezone: true }).notNull().defaultNow(),
+})
+
+export const tallyMappings = pgTable(
+  "tally_mappings",
+  {
+    tallySourceId: text()
+      .notNull()
+      .references(() => tallySources.id, CASCADE),
+    inputIndex: integer().notNull(),
+    memberId: text()
+      .notNull()
+      .references(() => members.id, CASCADE),
+  },
+  (table) => [
+    primaryKey({
+      columns: [table.tallySourceId, table.inputIndex, table.memberId],
+    }),
+    index().on(table.memberId),
+  ],
 )

@@ -3,6 +3,7 @@ import { commitChanges, type LiveChanges, type ServerContext } from "../context"
 import type { Connection } from "../database/database"
 import { productions } from "../database/schema"
 import { requireFound } from "../http/apiError"
+import type { LiveProduction } from "../live/liveProduction"
 
 export async function findProduction(
   db: Connection,
@@ -46,4 +47,25 @@ export function editProduction<Result>(
     changes.productionIds.push(productionId)
     return work(db, changes)
   })
+}
+
+/** Like `editProduction`, for `work` that can change API keys or tally sources. */
+export function editEquipment<Result>(
+  context: ServerContext,
+  productionId: string,
+  work: (db: Connection) => Promise<Result>,
+): Promise<Result> {
+  return editProduction(context, productionId, (db, changes) => {
+    changes.hasEquipmentChanged = true
+    return work(db)
+  })
+}
+
+/** An unknown `productionId` is a 404. */
+export async function getLiveProduction(
+  { hub }: ServerContext,
+  productionId: string,
+): Promise<LiveProduction> {
+  const production = await hub.getProduction(productionId)
+  return requireFound(production ?? undefined, "productionId", productionId)
 }

@@ -2,9 +2,13 @@ import { productionRoutes } from "@oncans/protocol/admin"
 import { eq } from "drizzle-orm"
 import { commitChanges, type RoutePlugin } from "../context"
 import { productions } from "../database/schema"
-import { requireFound } from "../http/apiError"
 import { POLLED_ROUTE_LOG_LEVEL } from "../http/logger"
-import { assertProductionExists, editProduction } from "./productionAccess"
+import {
+  assertProductionExists,
+  editEquipment,
+  editProduction,
+  getLiveProduction,
+} from "./productionAccess"
 import {
   createProduction,
   getProduction,
@@ -14,7 +18,7 @@ import {
 import { TEMPLATES } from "./templates"
 
 export const productionApi: RoutePlugin = (app, context, done) => {
-  const { database, hub, revision } = context
+  const { database, revision } = context
 
   app.route({
     ...productionRoutes.getRevision,
@@ -58,7 +62,7 @@ export const productionApi: RoutePlugin = (app, context, done) => {
   app.route({
     ...productionRoutes.deleteProduction,
     handler: async ({ params: { productionId } }, reply) => {
-      await editProduction(context, productionId, (db) =>
+      await editEquipment(context, productionId, (db) =>
         db.delete(productions).where(eq(productions.id, productionId)),
       )
       return reply.code(204).send()
@@ -81,9 +85,8 @@ export const productionApi: RoutePlugin = (app, context, done) => {
     ...productionRoutes.listLiveMembers,
     logLevel: POLLED_ROUTE_LOG_LEVEL,
     handler: async ({ params: { productionId } }) => {
-      const production = await hub.getProduction(productionId)
-      const status = production?.getStatus()
-      return requireFound(status, "productionId", productionId).members
+      const production = await getLiveProduction(context, productionId)
+      return production.getStatus().members
     },
   })
 

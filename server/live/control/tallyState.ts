@@ -3,6 +3,11 @@ import type { KnownTally, Tally } from "@oncans/protocol"
 /** Highest first. `unknown` outranks `off`, which would claim that the member is off air. */
 const TALLY_PRECEDENCE = ["program", "preview", "unknown", "off"] as const
 
+/** Returns undefined if `tallies` is empty. */
+export function getHighestTally(tallies: Tally[]): Tally | undefined {
+  return TALLY_PRECEDENCE.find((tally) => tallies.includes(tally))
+}
+
 /** One member's tally, from vision mixers and from Set tally. */
 export class TallyState {
   private readonly tallyBySourceId = new Map<string, Tally>()
@@ -39,8 +44,7 @@ export class TallyState {
   }
 
   private getMixerTally(): Tally | undefined {
-    const tallies = [...this.tallyBySourceId.values()]
-    return TALLY_PRECEDENCE.find((tally) => tallies.includes(tally))
+    return getHighestTally([...this.tallyBySourceId.values()])
   }
 
   private storeTally(tally: KnownTally): void {

@@ -11,14 +11,14 @@ export class TokenBucket {
   }
 
   /** Returns false if the limit is exceeded at `nowMs`. */
-  takeToken(nowMs: number): boolean {
+  takeToken(nowMs: number, cost = 1): boolean {
     const { perSecond, burstSize } = this.limit
     const refillCount = ((nowMs - this.refilledAtMs) * perSecond) / 1000
     this.tokenCount = Math.min(this.tokenCount + refillCount, burstSize)
     this.refilledAtMs = nowMs
 
-    if (this.tokenCount < 1) return false
-    this.tokenCount--
+    if (this.tokenCount < cost) return false
+    this.tokenCount -= cost
     return true
   }
 }
