@@ -84,5 +84,5 @@ export async function exportPhoneBundles(
 }
 
 export async function buildConsole(): Promise<void> {
-  await runCommand`npm run build --workspace admin --if-present`
+  await runCommand`npm run build --workspace admin`
 }

@@ -6,6 +6,7 @@ import { parseArgs } from "node:util"
 import { runPhoneMetro, runPreviewMetro, waitForMetro } from "./bundlers"
 import { startFakeDemoServer, startRealDemoServer } from "./demo/demoServer"
 import { formatInstructions, formatInviteQrCode } from "./demo/instructions"
+import { runSimulatedShow } from "./demo/simulatedShow"
 
 // A port that is in use is replaced by a free one.
 const DEFAULT_SERVER_PORT = 8080
@@ -71,7 +72,10 @@ async function runDevelopmentServers(): Promise<void> {
     if (shutdown.signal.aborted) return
     console.log(formatInstructions(server, urls))
     if (isLanEnabled) console.log(await formatInviteQrCode(server))
-    await Promise.race(metroExits)
+    await Promise.race([
+      runSimulatedShow(server, shutdown.signal),
+      ...metroExits,
+    ])
   } finally {
     shutdown.abort()
     await server.close()

@@ -49,6 +49,11 @@ export const DEMO_PRODUCTION = {
       lines: { ...GALLERY_LINES, presenter: "talkAndListen" },
       account: createLogin("director"),
     },
+    producer: {
+      displayName: "Producer",
+      role: "director",
+      lines: { ...GALLERY_LINES, presenter: "talkAndListen" },
+    },
     operator: {
       displayName: "Comms Operator",
       role: "operator",
@@ -86,7 +91,11 @@ export const DEMO_PRODUCTION = {
     runner: {
       displayName: "Runner",
       role: "crew",
-      lines: { cameras: "talkAndListen", floor: "talkAndListen" },
+      lines: {
+        cameras: "talkAndListen",
+        floor: "talkAndListen",
+        programme: "listen",
+      },
       isInviteReusable: true,
     },
   },

@@ -1,4 +1,5 @@
 import { productionRoutes } from "@oncans/protocol/admin"
+import type { LiveHub } from "@oncans/server/live/liveHub"
 import { buildConsole } from "../bundlers"
 import { startFakeServer } from "../fakeServer/startFakeServer"
 import { createRemoteAdmin } from "../seed/remoteAdmin"
@@ -23,6 +24,9 @@ export interface DemoServerOptions {
 }
 
 export interface DemoServer {
+  /** The address on loopback. */
+  url: string
+  hub: LiveHub
   hasConsole: boolean
   production: DemoProduction
   close: () => Promise<void>
@@ -33,7 +37,7 @@ export async function startFakeDemoServer(
 ): Promise<DemoServer> {
   const server = await startFakeServer(options)
   const production = await seedProduction(server.admin, DEMO_PRODUCTION)
-  return { hasConsole: false, production, close: () => server.close() }
+  return { ...server, hasConsole: false, production }
 }
 
 /** Recreates the demo production. Other productions in the database are kept. */
@@ -63,5 +67,5 @@ export async function startRealDemoServer(
     createRemoteAdmin(admin),
     DEMO_PRODUCTION,
   )
-  return { hasConsole: true, production, close: server.close }
+  return { ...server, hasConsole: true, production }
 }
