@@ -1,7 +1,6 @@
 import { setTimeout } from "node:timers/promises"
 import type { Client } from "@/services/client"
 import { createClient } from "@/services/createClient"
-import type { Timers } from "@/services/device/deviceAdapters"
 import { canTransmit } from "@/services/talk/talkRights"
 import { createFakeAdapters } from "../fakes/fakeAdapters"
 import { SYSTEM_TIMERS } from "../fakes/timers"
@@ -17,7 +16,7 @@ const POLL_INTERVAL_MS = 1
 export async function joinHeadlessClient(
   inviteUrl: string,
   { audioEngine, socketFactory }: HeadlessAudio,
-  timers: Timers = SYSTEM_TIMERS,
+  timers = SYSTEM_TIMERS,
 ): Promise<Client> {
   const client = createClient({
     ...createFakeAdapters(),

@@ -58,7 +58,7 @@ export async function startSimulation() {
       const untilCallbackMs =
         FRAME_DURATION_MS - (timers.getMonotonicMs() % FRAME_DURATION_MS)
       const stepMs = Math.min(untilCallbackMs, durationMs - elapsedMs)
-      // The first round ends when the server has all input, and the second when the clients have its output.
+      // After one round the server has all input. After two the clients have its output.
       await Promise.all(audios.map(waitForRoundTrip))
       await Promise.all(audios.map(waitForRoundTrip))
       timers.advanceTime(stepMs)
