@@ -47,8 +47,12 @@ export interface ConnectionService {
  * Releasing or cancelling something that is not pressed does nothing.
  */
 export interface TalkService {
-  pressKey: (keyId: string) => void
-  releaseKey: (keyId: string) => void
+  /**
+   * `timestampMs` defaults to now. A touch passes the UI thread's time to both methods:
+   * a blocked JavaScript thread receives separate presses as quickly as a double-tap.
+   */
+  pressKey: (keyId: string, timestampMs?: number) => void
+  releaseKey: (keyId: string, timestampMs?: number) => void
   cancelKey: (keyId: string) => void
   toggleLatch: (keyId: string) => void
 

@@ -26,12 +26,11 @@ export function createTouchKeys(
 ): TalkService {
   const { updateKeys } = controller
 
-  function createInput(keyId: string): KeyInput {
-    return {
-      keyId,
-      source: "touch",
-      timestampMs: adapters.timers.getMonotonicMs(),
-    }
+  function createInput(
+    keyId: string,
+    timestampMs = adapters.timers.getMonotonicMs(),
+  ): KeyInput {
+    return { keyId, source: "touch", timestampMs }
   }
 
   /** A touch-down that is delivered after the app has left the foreground gets no release. */
@@ -57,13 +56,15 @@ export function createTouchKeys(
   })
 
   return {
-    pressKey(keyId) {
+    pressKey(keyId, timestampMs) {
       if (!isTouchEnabled()) return
-      controller.pressKey(createInput(keyId))
+      controller.pressKey(createInput(keyId, timestampMs))
       offerPermission()
     },
-    releaseKey(keyId) {
-      updateKeys((state) => applyRelease(state, createInput(keyId)))
+    releaseKey(keyId, timestampMs) {
+      updateKeys((state) =>
+        applyRelease(state, createInput(keyId, timestampMs)),
+      )
     },
     cancelKey(keyId) {
       updateKeys((state) =>

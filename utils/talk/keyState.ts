@@ -6,6 +6,7 @@ type PressSource = "touch" | "volumeKey"
 export interface KeyInput {
   keyId: string
   source: PressSource
+  /** Each source may have its own monotonic clock. */
   timestampMs: number
 }
 

@@ -34,6 +34,24 @@ describe("hold and latch", () => {
     expect(getMode(phone, "cameras")).toBe("idle")
   })
 
+  it.each([
+    { timestampsMs: [0, 900, 1000, 1900], expectedMode: "idle" },
+    { timestampsMs: [0, 80, 1000, 1080], expectedMode: "idle" },
+    { timestampsMs: [0, 80, 200, 280], expectedMode: "latched" },
+  ])(
+    "is $expectedMode when touches at $timestampsMs ms are delivered together",
+    async ({ timestampsMs, expectedMode }) => {
+      const phone = await createScriptedClient()
+
+      phone.client.talk.pressKey("cameras", timestampsMs[0])
+      phone.client.talk.releaseKey("cameras", timestampsMs[1])
+      phone.client.talk.pressKey("cameras", timestampsMs[2])
+      phone.client.talk.releaseKey("cameras", timestampsMs[3])
+
+      expect(getMode(phone, "cameras")).toBe(expectedMode)
+    },
+  )
+
   it("does not count the unlatching tap toward a new double-tap", async () => {
     const phone = await createScriptedClient()
     doubleTapKey(phone, "cameras")
