@@ -1,6 +1,7 @@
 import { StartupError } from "@oncans/server/startupError"
 import type { LaunchOptions } from "@playwright/test"
 import which from "which"
+import { getEnvironmentValue } from "./environment"
 
 const EXECUTABLE_NAMES = ["chromium", "chromium-browser", "google-chrome"]
 
@@ -14,7 +15,7 @@ const OFFLINE_FLAGS = [
 ]
 
 function findChromiumPath(): string {
-  const configuredPath = process.env.CHROMIUM_PATH
+  const configuredPath = getEnvironmentValue("CHROMIUM_PATH")
   const candidates = configuredPath ? [configuredPath] : EXECUTABLE_NAMES
   for (const candidate of candidates) {
     const executablePath = which.sync(candidate, { nothrow: true })

@@ -3,6 +3,7 @@ import {
   getClientConfig,
 } from "@oncans/server/database/connection"
 import { createId } from "@oncans/server/database/ids"
+import { getEnvironmentValue } from "../environment"
 
 export interface DevDatabase {
   url: string
@@ -12,7 +13,7 @@ export interface DevDatabase {
 
 /** The database that this URL names is used only to create and drop others. */
 function getMaintenanceUrl(): string {
-  return process.env.DATABASE_URL ?? "postgres://localhost/postgres"
+  return getEnvironmentValue("DATABASE_URL") ?? "postgres://localhost/postgres"
 }
 
 export async function queryDatabase(
