@@ -43,21 +43,6 @@ async function runMetro(
   }
 }
 
-/** Resolves when Metro answers at `metroUrl`, or `cancelSignal` aborts. */
-export async function waitForMetro(
-  metroUrl: string,
-  cancelSignal: AbortSignal,
-): Promise<void> {
-  await waitFor(
-    () =>
-      fetch(`${metroUrl}/status`).then(
-        (response) => response.ok,
-        () => cancelSignal.aborted,
-      ),
-    { interval: 100 },
-  )
-}
-
 /** Serves the development build's bundle. */
 export function runPhoneMetro(
   options: MetroOptions & { isLanEnabled: boolean },
@@ -71,6 +56,26 @@ export function runPhoneMetro(
 /** Serves the preview on loopback, where a browser allows the microphone without TLS. */
 export function runPreviewMetro(options: MetroOptions): Promise<void> {
   return runMetro(["--localhost", PREVIEW_DIRECTORY], options)
+}
+
+/** Waits for Metro and requests the preview's bundle, so that the first link opens without a blank page. */
+export async function compilePreview(
+  previewUrl: string,
+  signal: AbortSignal,
+): Promise<void> {
+  const isMetroListening = (): Promise<boolean> =>
+    fetch(`${previewUrl}/status`).then(
+      (response) => response.ok,
+      () => false,
+    )
+  await waitFor(async () => signal.aborted || isMetroListening(), {
+    interval: 100,
+  })
+
+  const page = await (await fetch(previewUrl, { signal })).text()
+  const bundlePath = /<script src="([^"]+)"/.exec(page)?.[1]
+  if (!bundlePath) throw new Error(`The page at ${previewUrl} has no script`)
+  await (await fetch(previewUrl + bundlePath, { signal })).arrayBuffer()
 }
 
 export async function exportPreview(): Promise<void> {

@@ -3,7 +3,7 @@ import dotenv from "dotenv"
 import getPort from "get-port"
 import { networkInterfaces } from "node:os"
 import { parseArgs } from "node:util"
-import { runPhoneMetro, runPreviewMetro, waitForMetro } from "./bundlers"
+import { compilePreview, runPhoneMetro, runPreviewMetro } from "./bundlers"
 import { startFakeDemoServer, startRealDemoServer } from "./demo/demoServer"
 import { formatInstructions, formatInviteQrCode } from "./demo/instructions"
 import { runSimulatedShow } from "./demo/simulatedShow"
@@ -65,17 +65,19 @@ async function runDevelopmentServers(): Promise<void> {
   ]
 
   try {
+    console.log("Compiling the browser preview. The first run takes a minute.")
     await Promise.race([
-      waitForMetro(urls.previewUrl, shutdown.signal),
+      compilePreview(urls.previewUrl, shutdown.signal),
       ...metroExits,
     ])
-    if (shutdown.signal.aborted) return
     console.log(formatInstructions(server, urls))
     if (isLanEnabled) console.log(await formatInviteQrCode(server))
     await Promise.race([
       runSimulatedShow(server, shutdown.signal),
       ...metroExits,
     ])
+  } catch (error) {
+    if (!shutdown.signal.aborted) throw error
   } finally {
     shutdown.abort()
     await server.close()
