@@ -66,6 +66,11 @@ const ALERTS = {
     toneDurationMs: 90,
     vibrationMs: [60, 80, 200],
   },
+  talkLatched: {
+    frequenciesHz: [1480, 0, 1480, 0, 1480],
+    toneDurationMs: 30,
+    vibrationMs: [50, 50, 50, 50, 50],
+  },
   talkEnded: {
     frequenciesHz: [700, 350],
     toneDurationMs: 200,

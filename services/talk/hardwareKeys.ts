@@ -1,4 +1,5 @@
 import { selectIsOnComms } from "@/stores/connection"
+import { selectTalkMode } from "@/stores/talk"
 import { applyRelease, cancelPresses } from "@/utils/talk/talkKeys"
 import { playAlerts } from "../audio/alerts"
 import type { ClientContext } from "../context"
@@ -9,20 +10,29 @@ import type { TalkController } from "./talkController"
 /** Android can lose a key-up, which would leave the microphone open. */
 const MAX_VOLUME_KEY_HOLD_MS = 60_000
 
-/** Turns the volume keys and the headset button into key state, or counts them in a key test. */
+/**
+ * Turns the volume keys and the headset button into key state. Their user may not
+ * see the screen, so an alert reports each latch.
+ */
 export function followHardwareKeys(
   context: ClientContext,
   controller: TalkController,
 ): void {
   const { adapters, stores, events } = context
   const holdTimer = createTimer(adapters.timers)
-  /** Fixed at key-down, since the last-used line can change during the hold. */
-  let heldLineId: string | null = null
   let isVolumeKeyDown = false
+  // Each key closes the line that it opened, although the last-used line can change meanwhile.
+  let heldLineId: string | null = null
+  let headsetLineId: string | null = null
 
   function getTalkLineId(): string | null {
     const { hardwarePtt } = stores.settings.getState().audio
-    return hardwarePtt ? stores.talk.getState().hardwareLineId : null
+    if (!hardwarePtt || stores.controls.getState().keyTest) return null
+    return stores.talk.getState().hardwareLineId
+  }
+
+  function isLatched(lineId: string): boolean {
+    return selectTalkMode(stores.talk.getState(), lineId) === "latched"
   }
 
   /** A user who cannot talk keeps the keys for the volume. */
@@ -55,38 +65,14 @@ export function followHardwareKeys(
     if (isVolumeKeyDown) return
     isVolumeKeyDown = true
 
-    const { keyTest } = stores.controls.getState()
-    if (keyTest) {
-      const volumeKeyPressCount = keyTest.volumeKeyPressCount + 1
-      stores.controls.setState({
-        keyTest: { ...keyTest, isVolumeKeyDown: true, volumeKeyPressCount },
-      })
-      playAlerts(context, ["keyTest"])
-      return
-    }
-
     heldLineId = getTalkLineId()
     if (heldLineId === null) return
     controller.pressKey({ keyId: heldLineId, source: "volumeKey", timestampMs })
     holdTimer.start(handleHoldTimeout, MAX_VOLUME_KEY_HOLD_MS)
   }
 
-  function clearKeyDown(): void {
-    isVolumeKeyDown = false
-    const { keyTest } = stores.controls.getState()
-    if (keyTest)
-      stores.controls.setState({
-        keyTest: { ...keyTest, isVolumeKeyDown: false },
-      })
-  }
-
-  function handleKeyCancel(): void {
-    clearKeyDown()
-    cancelHold()
-  }
-
   function handleKeyUp(timestampMs: number): void {
-    clearKeyDown()
+    isVolumeKeyDown = false
     const keyId = heldLineId
     if (keyId === null) return
     holdTimer.cancel()
@@ -94,21 +80,24 @@ export function followHardwareKeys(
     controller.updateKeys((state) =>
       applyRelease(state, { keyId, source: "volumeKey", timestampMs }),
     )
+    if (isLatched(keyId)) playAlerts(context, ["talkLatched"])
+  }
+
+  function handleKeyCancel(): void {
+    isVolumeKeyDown = false
+    cancelHold()
   }
 
   function handleHeadsetButton(): void {
-    const { keyTest } = stores.controls.getState()
-    if (keyTest) {
-      const headsetButtonPressCount = keyTest.headsetButtonPressCount + 1
-      stores.controls.setState({
-        keyTest: { ...keyTest, headsetButtonPressCount },
-      })
-      playAlerts(context, ["keyTest"])
-      return
-    }
+    const lineId =
+      headsetLineId && isLatched(headsetLineId)
+        ? headsetLineId
+        : getTalkLineId()
+    if (lineId === null) return
 
-    const lineId = getTalkLineId()
-    if (lineId !== null) controller.toggleLatch(lineId)
+    controller.toggleLatch(lineId)
+    headsetLineId = isLatched(lineId) ? lineId : null
+    playAlerts(context, [headsetLineId ? "talkLatched" : "talkEnded"])
   }
 
   events.on("audioEngineEvent", (event) => {

@@ -122,6 +122,10 @@ export function releaseVolumeKey(phone) {
   emitVolumeKey(phone, false)
 }
 
+export function clickHeadsetButton({ adapters }) {
+  adapters.audioEngine.emitEvent({ type: "headsetButton" })
+}
+
 export async function connectHeadset({ adapters }, headset) {
   adapters.audioEngine.connectHeadset(headset)
   await flushPromises()

@@ -2,7 +2,9 @@ import { describe, expect, it } from "vitest"
 import { SAMPLE_LINES } from "@/dev/fakes/sampleProduction"
 import { createScriptedClient } from "@/dev/fakes/scriptedClient"
 import {
+  clickHeadsetButton,
   createClientWithSettings,
+  doubleTapKey,
   getMode,
   getTargets,
   pressVolumeKey,
@@ -12,6 +14,11 @@ import {
 
 function createHardwareClient(options = {}) {
   return createClientWithSettings({ hardwarePtt: true }, options)
+}
+
+function tapVolumeKey(phone) {
+  pressVolumeKey(phone)
+  releaseVolumeKey(phone)
 }
 
 describe("the volume keys", () => {
@@ -51,12 +58,20 @@ describe("the volume keys", () => {
   it("latch on a double-tap", async () => {
     const phone = await createHardwareClient()
 
-    pressVolumeKey(phone)
-    releaseVolumeKey(phone)
-    pressVolumeKey(phone)
-    releaseVolumeKey(phone)
+    tapVolumeKey(phone)
+    tapVolumeKey(phone)
 
     expect(getMode(phone, "cameras")).toBe("latched")
+  })
+
+  it("vibrate only for a release that leaves the line latched", async () => {
+    const phone = await createHardwareClient()
+    tapVolumeKey(phone)
+    expect(phone.adapters.vibration.playedPatterns).toEqual([])
+
+    tapVolumeKey(phone)
+
+    expect(phone.adapters.vibration.playedPatterns).toHaveLength(1)
   })
 
   it("end talk without a latch when the system cancels a second tap", async () => {
@@ -130,12 +145,45 @@ describe("the volume keys", () => {
   })
 })
 
-it("toggles the latch with the headset button", async () => {
-  const phone = await createHardwareClient()
+describe("the headset button", () => {
+  it("toggles the latch", async () => {
+    const phone = await createHardwareClient()
 
-  phone.adapters.audioEngine.emitEvent({ type: "headsetButton" })
-  expect(getMode(phone, "cameras")).toBe("latched")
-  phone.adapters.audioEngine.emitEvent({ type: "headsetButton" })
+    clickHeadsetButton(phone)
+    expect(getMode(phone, "cameras")).toBe("latched")
+    clickHeadsetButton(phone)
 
-  expect(getMode(phone, "cameras")).toBe("idle")
+    expect(getMode(phone, "cameras")).toBe("idle")
+  })
+
+  it("closes its latch after another line has been used", async () => {
+    const phone = await createHardwareClient()
+    clickHeadsetButton(phone)
+    tapKey(phone, "floor")
+
+    clickHeadsetButton(phone)
+
+    expect(getTargets(phone)).toEqual([])
+  })
+
+  it("latches the last-used line beside a line that a touch has latched", async () => {
+    const phone = await createHardwareClient()
+    doubleTapKey(phone, "cameras")
+    tapKey(phone, "floor")
+
+    clickHeadsetButton(phone)
+
+    expect(getTargets(phone)).toEqual(["cameras", "floor"])
+  })
+
+  it("plays different tones for opening and closing the microphone", async () => {
+    const phone = await createHardwareClient()
+
+    clickHeadsetButton(phone)
+    clickHeadsetButton(phone)
+
+    const { playedTones } = phone.adapters.audioEngine
+    expect(playedTones).toHaveLength(2)
+    expect(playedTones[0]).not.toEqual(playedTones[1])
+  })
 })

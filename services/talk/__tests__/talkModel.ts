@@ -25,6 +25,7 @@ export class TalkModel {
   private readonly heldRows = new Set<string>()
   private calleeId: string | null = null
   private lastLineId = "cameras"
+  private headsetLineId: string | null = null
   private volumeHold: { keyId: string; startMs: number } | null = null
   private nowMs = 0
 
@@ -82,10 +83,22 @@ export class TalkModel {
     this.volumeHold = null
   }
 
+  cancelVolumeKey() {
+    if (this.volumeHold) this.cancelKey(this.volumeHold.keyId, "volume")
+    this.volumeHold = null
+  }
+
   clickHeadsetButton() {
-    if (this.keys.get(this.lastLineId)?.isLatched)
-      this.keys.delete(this.lastLineId)
-    else if (this.canTalk()) this.selectKey(this.lastLineId).isLatched = true
+    const latchedLineId = [this.headsetLineId, this.lastLineId].find(
+      (lineId) => lineId && this.keys.get(lineId)?.isLatched,
+    )
+    this.headsetLineId = null
+    if (latchedLineId) {
+      this.keys.delete(latchedLineId)
+    } else if (this.canTalk()) {
+      this.selectKey(this.lastLineId).isLatched = true
+      this.headsetLineId = this.lastLineId
+    }
   }
 
   pressRow(memberId) {

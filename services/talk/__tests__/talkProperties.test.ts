@@ -2,6 +2,7 @@ import fc from "fast-check"
 import { expect, it } from "vitest"
 import { OWN_MEMBER_ID } from "@/dev/fakes/sampleProduction"
 import {
+  clickHeadsetButton,
   createClientWithSettings,
   flushPromises,
   getSentMessages,
@@ -52,8 +53,12 @@ const ACTIONS = {
     releaseVolumeKey(phone)
     model.releaseVolumeKey()
   },
-  clickHeadsetButton({ adapters }, model) {
-    adapters.audioEngine.emitEvent({ type: "headsetButton" })
+  cancelVolumeKey({ adapters }, model) {
+    adapters.audioEngine.emitEvent({ type: "volumeKeyCancelled" })
+    model.cancelVolumeKey()
+  },
+  clickHeadsetButton(phone, model) {
+    clickHeadsetButton(phone)
     model.clickHeadsetButton()
   },
   pressRow({ client }, model, { memberId }) {
