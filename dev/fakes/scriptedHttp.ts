@@ -1,3 +1,4 @@
+import type { ErrorResponse } from "@oncans/protocol"
 import type { AxiosAdapter } from "axios"
 import { parseJson } from "@/utils/json"
 
@@ -21,6 +22,12 @@ export interface ScriptedHttp {
     route: string,
     response: ScriptedResponse | Promise<ScriptedResponse>,
   ) => void
+}
+
+/** The body of an error response that has none in the script. */
+const ERROR_BODY: ErrorResponse = {
+  code: "scripted",
+  message: "Scripted error",
 }
 
 export function createScriptedHttp(): ScriptedHttp {
@@ -54,7 +61,7 @@ export function createScriptedHttp(): ScriptedHttp {
       return {
         status: response.status,
         statusText: "",
-        data: response.body,
+        data: response.body ?? (response.status >= 400 ? ERROR_BODY : ""),
         headers: {},
         config,
       }

@@ -1,4 +1,5 @@
 import {
+  errorResponseSchema,
   type HealthResponse,
   healthResponseSchema,
   type LoginRequest,
@@ -17,7 +18,7 @@ import type { DeviceAdapters } from "../device/deviceAdapters"
 
 export const REQUEST_TIMEOUT_MS = 10_000
 
-/** An HTTP error status, no response in time, or a success with an invalid body. */
+/** An HTTP error status, no response in time, or a body that is not the server's. */
 export type ApiFailure = number | "noResponse" | "invalidBody"
 
 export type ApiResult<Body> =
@@ -73,6 +74,13 @@ export function createApi({ httpAdapter, timers }: DeviceAdapters): Api {
     cancelTimeout()
 
     if (!response) return { isOk: false, failure: "noResponse" }
+    // A 401 signs the user out, and on another network any device may have the server's address.
+    if (
+      response.status === 401 &&
+      !errorResponseSchema.safeParse(response.data).success
+    ) {
+      return { isOk: false, failure: "invalidBody" }
+    }
     if (response.status >= 300) return { isOk: false, failure: response.status }
     const body = bodySchema.safeParse(response.data)
     if (!body.success) return { isOk: false, failure: "invalidBody" }

@@ -59,6 +59,7 @@ it.each([
   "networkError",
   { status: 503 },
   { status: 200, body: "<html>" },
+  { status: 401, body: "<html>Router login</html>" },
 ] as const)(
   "keeps the sign-in and retries when the refresh gets %j",
   async (response) => {
