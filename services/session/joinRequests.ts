@@ -5,10 +5,10 @@ import type { Invite } from "@/utils/inviteLink"
 import { getVersionMismatch } from "@/utils/protocolVersion"
 import { isLocalServer } from "@/utils/serverAddress"
 import type { ClientContext } from "../context"
+import { getIdempotencyKey } from "../storage/idempotencyKey"
 import { type Api, type ApiFailure, REQUEST_TIMEOUT_MS } from "./api"
 import { selectNetwork } from "./networkSelection"
 
-const IDEMPOTENCY_STORAGE_KEY = "redeemIdempotencyKey"
 const PROBE_INTERVAL_MS = 1000
 
 export interface Login extends LoginResponse {
@@ -53,7 +53,7 @@ export function createJoinRequests(
   context: ClientContext,
   api: Api,
 ): JoinRequests {
-  const { timers, settingsStorage, createUuid } = context.adapters
+  const { timers } = context.adapters
 
   /** No secret is sent, and no invite is used up, until a compatible server has answered. */
   async function probeServer(serverUrl: string): Promise<JoinError | null> {
@@ -82,13 +82,6 @@ export function createJoinRequests(
     return error
   }
 
-  /** The key is stored until a redeem succeeds, so a retry after a lost response repeats it. */
-  function getIdempotencyKey(): string {
-    const key = settingsStorage.getItem(IDEMPOTENCY_STORAGE_KEY) ?? createUuid()
-    settingsStorage.setItem(IDEMPOTENCY_STORAGE_KEY, key)
-    return key
-  }
-
   return {
     async logIn(serverUrl, request) {
       const error = await probeServer(serverUrl)
@@ -113,12 +106,11 @@ export function createJoinRequests(
       const result = await api.redeemInvite(
         serverUrl,
         code,
-        getIdempotencyKey(),
+        getIdempotencyKey(context.adapters),
       )
       if (!result.isOk)
         return { error: getJoinError(result.failure, REDEEM_ERRORS) }
 
-      settingsStorage.removeItem(IDEMPOTENCY_STORAGE_KEY)
       // The server's own idea of its address may be unreachable from this network.
       return { session: { ...result.body, serverUrl, inviteCode: code } }
     },

@@ -8,6 +8,7 @@ import {
 } from "@/utils/serverAddress"
 import type { ConnectionService, JoinService, SettingsService } from "../client"
 import type { ClientContext } from "../context"
+import { deleteIdempotencyKey } from "../storage/idempotencyKey"
 import type { Api } from "./api"
 import { createJoinRequests, type Login } from "./joinRequests"
 import { selectNetwork, selectSessionNetwork } from "./networkSelection"
@@ -139,7 +140,9 @@ export function createJoinService(
 
     const result = await requests.redeemInvite(invite)
     if ("error" in result) return result.error
-    await sessionManager.beginSession(result.session)
+    const isSaved = await sessionManager.beginSession(result.session)
+    // Until the sign-in is stored, only this key can redeem a single-use invite again.
+    if (isSaved) deleteIdempotencyKey(context.adapters.settingsStorage)
     return null
   }
 

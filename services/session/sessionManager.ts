@@ -12,8 +12,8 @@ import { selectNetwork, selectSessionNetwork } from "./networkSelection"
 export interface SessionManager {
   /** Opens the stored session. After `signal` aborts, sessions are stored but not opened. */
   restoreSession: (signal: AbortSignal) => Promise<void>
-  /** Replaces the current session, if there is one. */
-  beginSession: (session: ClientSession) => Promise<void>
+  /** Replaces the current session, if there is one. Resolves to whether `session` is stored. */
+  beginSession: (session: ClientSession) => Promise<boolean>
   /** `reason` is null if the user chose to sign out. */
   endSession: (reason: SignOutReason | null) => Promise<void>
   /** Closes the session but leaves it stored. */
@@ -43,9 +43,10 @@ export function createSessionManager(
     )
   }
 
-  async function saveSession(session: ClientSession): Promise<void> {
+  async function saveSession(session: ClientSession): Promise<boolean> {
     const isSaved = await storage.writeSession(session)
     if (!isSaved) stores.join.setState({ error: "signInNotSaved" })
+    return isSaved
   }
 
   function openSession(session: ClientSession): void {
@@ -140,7 +141,7 @@ export function createSessionManager(
       if (previousSession && previousSession.token !== session.token) {
         void revokeToken(previousSession)
       }
-      await saveSession(session)
+      return saveSession(session)
     },
     endSession,
     closeSession,

@@ -1,5 +1,5 @@
 import { CLOSE_CODE, createInviteLink } from "@oncans/protocol"
-import { describe, expect, it } from "vitest"
+import { describe, expect, it, vi } from "vitest"
 import { SERVER_URL } from "@/dev/fakes/sampleProduction"
 import {
   createScriptedClient,
@@ -109,6 +109,44 @@ it.each([
     expect(client.stores.join.getState()).toMatchObject(expectedState)
   },
 )
+
+describe("the idempotency key", () => {
+  function getIdempotencyKeys(phone) {
+    return getRequests(phone, REDEEM_ROUTE).map(
+      ({ headers }) => headers["Idempotency-Key"],
+    )
+  }
+
+  it.each([
+    ["fails", () => Promise.reject(new Error("Keystore is unavailable"))],
+    ["is pending when the app exits", () => new Promise(() => undefined)],
+  ])(
+    "is repeated after a write of the sign-in that %s",
+    async (_name, writeValue) => {
+      const phone = await startScriptedClient()
+      vi.spyOn(
+        phone.adapters.tokenStorage,
+        "writeValue",
+      ).mockImplementationOnce(writeValue)
+      phone.adapters.links.openUrl(INVITE_LINK)
+      await flushPromises()
+
+      const restartedPhone = await restartApp(phone)
+      await restartedPhone.client.join.openInvite(INVITE_LINK)
+
+      const [firstKey] = getIdempotencyKeys(phone)
+      expect(getIdempotencyKeys(restartedPhone)).toEqual([firstKey])
+    },
+  )
+
+  it("is replaced once the sign-in is stored", async () => {
+    const phone = await createGuestClient()
+
+    await openOtherInvite(phone, true)
+
+    expect(new Set(getIdempotencyKeys(phone)).size).toBe(2)
+  })
+})
 
 describe("the invite that this phone joined with", () => {
   it("opens the Panel on a cold start, without a question or a redeem", async () => {
