@@ -3,6 +3,7 @@ import ipaddr from "ipaddr.js"
 const LOCAL_IP_RANGES = ["loopback", "private", "linkLocal", "uniqueLocal"]
 const LOCAL_DOMAIN_PATTERN = /\.(local|localhost|lan|internal|home\.arpa)$/
 const SCHEME_PATTERN = /^[a-z][a-z0-9+.-]*:\//i
+const IPV4_HOST_PATTERN = /(?<=^|\/\/)\d+(\.\d+){3}(?![\w.-])/
 /** People copy the address from the console or from an invite page. */
 const PAGE_PATH_PATTERN = /\/(console|join)(\/.*)?$/i
 
@@ -22,12 +23,21 @@ function isLocalHostname(hostname: string): boolean {
   return !host.includes(".") || LOCAL_DOMAIN_PATTERN.test(host)
 }
 
+function normalizeAddress(address: string): string {
+  // The phone's URL parser keeps full-width and invisible characters in a host name.
+  const text = address.normalize("NFKC").replace(/[\s\p{Cf}]/gu, "")
+  // Equipment displays 192.168.001.020, whose zero-padded numbers a URL reads as octal.
+  return text.replace(IPV4_HOST_PATTERN, (host) =>
+    host.split(".").map(Number).join("."),
+  )
+}
+
 /**
  * Returns the base URL for an address as typed, or null if it is invalid.
  * Without a scheme, a local address gets http and any other gets https.
  */
 export function parseServerAddress(address: string): string | null {
-  const text = address.replace(/\s/g, "")
+  const text = normalizeAddress(address)
   const hasScheme = SCHEME_PATTERN.test(text)
   const url = parseUrl(hasScheme ? text : `${getDefaultScheme(text)}://${text}`)
   if (!url || !["http:", "https:"].includes(url.protocol)) return null

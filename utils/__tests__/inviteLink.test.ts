@@ -1,6 +1,10 @@
 import { createInviteLink } from "@oncans/protocol"
-import { expect, it } from "vitest"
+import { expect, it, vi } from "vitest"
+import { URL } from "whatwg-url-minimum"
 import { parseInviteLink } from "../inviteLink"
+
+// Expo installs this implementation on the phone.
+vi.stubGlobal("URL", URL)
 
 it.each([
   createInviteLink("https://comms.example.tv", "aB3-x_9"),

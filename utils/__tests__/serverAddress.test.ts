@@ -1,5 +1,9 @@
-import { expect, it } from "vitest"
+import { expect, it, vi } from "vitest"
+import { URL } from "whatwg-url-minimum"
 import { needsPlainHttpWarning, parseServerAddress } from "../serverAddress"
+
+// Expo installs this implementation on the phone.
+vi.stubGlobal("URL", URL)
 
 it.each([
   ["comms.example.tv", "https://comms.example.tv"],
@@ -14,6 +18,10 @@ it.each([
   ],
   ["203.0.113.9", "https://203.0.113.9"],
   ["192.168.1.20:8080", "http://192.168.1.20:8080"],
+  ["192.168.001.020:8080", "http://192.168.1.20:8080"],
+  ["http://010.000.000.009", "http://10.0.0.9"],
+  ["１９２．１６８．１．２０：８０８０", "http://192.168.1.20:8080"],
+  ["\u200ecomms.example.tv\u200b", "https://comms.example.tv"],
   ["192.168.1.20:443", "https://192.168.1.20"],
   ["https://10.0.0.5", "https://10.0.0.5"],
   ["localhost:8080", "http://localhost:8080"],
