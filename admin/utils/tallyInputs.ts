@@ -13,9 +13,8 @@ export function createInputRows(
   mappings: InputMapping[],
   inputs: TallyInput[],
 ): InputRow[] {
-  const mappingsByIndex = Map.groupBy(mappings, ({ index }) => index)
   const inputsByIndex = new Map(inputs.map((input) => [input.index, input]))
-  const indices = new Set([...mappingsByIndex.keys(), ...inputsByIndex.keys()])
+  const indices = new Set([...mappings, ...inputs].map(({ index }) => index))
 
   return [...indices]
     .sort((first, second) => first - second)
@@ -23,7 +22,8 @@ export function createInputRows(
       index,
       label: inputsByIndex.get(index)?.label ?? "",
       tally: inputsByIndex.get(index)?.tally ?? "unknown",
-      memberIds:
-        mappingsByIndex.get(index)?.map(({ memberId }) => memberId) ?? [],
+      memberIds: mappings
+        .filter((mapping) => mapping.index === index)
+        .map(({ memberId }) => memberId),
     }))
 }
