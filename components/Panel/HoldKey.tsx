@@ -49,6 +49,8 @@ export function HoldKey({
     .maxDistance(MAX_DRIFT_DISTANCE)
     .shouldCancelWhenOutside(false)
     .onBegin(() => onPress())
+    // iOS can activate a long press without beginning it. A repeated press is ignored.
+    .onStart(() => onPress())
     .onFinalize((_event, isReleased) => (isReleased ? onRelease() : onCancel()))
 
   return (
@@ -58,7 +60,6 @@ export function HoldKey({
         testID={testID}
         aria-label={label}
         aria-valuetext={valueText}
-
         aria-disabled={isDisabled}
         style={[styles.key, style, isDisabled && styles.disabled]}
       >

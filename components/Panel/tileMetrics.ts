@@ -7,7 +7,6 @@ const MIN_LARGE_SIZE = 250
 const TILE_METRICS = {
   compact: {
     nameVariant: "label",
-
     talkVariant: "key",
     listenVariant: "small",
     iconSize: "md",
@@ -17,7 +16,6 @@ const TILE_METRICS = {
   },
   regular: {
     nameVariant: "title",
-
     talkVariant: "key",
     listenVariant: "small",
     iconSize: "lg",
@@ -27,7 +25,6 @@ const TILE_METRICS = {
   },
   large: {
     nameVariant: "headline",
-
     talkVariant: "headline",
     listenVariant: "title",
     iconSize: "xl",

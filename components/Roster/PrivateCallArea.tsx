@@ -63,7 +63,6 @@ export function PrivateCallArea({
         {...latchProps}
         aria-label={label}
         aria-valuetext={valueText}
-
         aria-disabled={isDisabled}
         style={[
           styles.area,
