@@ -60,6 +60,16 @@ function useAudioBanner(): Banner | null {
   if (state.isHeadsetDropped) {
     return { icon: "headphones-off", ...t("banners.headsetDropped", AS_OBJECT) }
   }
+  if (state.isSpeakerBlocked) {
+    return {
+      icon: "headphones-off",
+      ...t("banners.speakerBlocked", AS_OBJECT),
+      action: {
+        label: t("banners.actions.unmute"),
+        onPress: audio.allowSpeaker,
+      },
+    }
+  }
   // Before audio runs, `permission` may not have been read yet.
   const isListenOnly =
     state.status === "running" &&
