@@ -36,7 +36,15 @@ const versionSchema = configMessageSchema.pick({
   protocolVersion: true,
 })
 
-/** Opens one connection, validates its messages and closes it when the server is silent. */
+/** A congested link is never silent, but every tally on it arrives seconds late. */
+function isLinkDelayed(message: ServerMessage): boolean {
+  return (
+    message.type === "heartbeat" &&
+    (message.roundTripMs ?? 0) >= CONNECTION_TIMEOUT_MS
+  )
+}
+
+/** Opens one connection, validates its messages and closes it when they stop or are late. */
 export function openServerSocket(
   { socketFactory, timers }: DeviceAdapters,
   session: Session,
@@ -93,7 +101,9 @@ export function openServerSocket(
       return
     }
     const message = serverMessageSchema.safeParse(json).data
-    if (message) onMessage(message)
+    if (!message) return
+    if (isLinkDelayed(message)) reportClose("timeout")
+    else onMessage(message)
   }
 
   return {

@@ -55,6 +55,20 @@ describe("reconnection", () => {
     expect(getStatus(phone)).toBe("reconnecting")
   })
 
+  it.each([
+    { roundTripMs: 5999, expectedStatus: "connected" },
+    { roundTripMs: 6000, expectedStatus: "reconnecting" },
+  ])(
+    "is $expectedStatus at a round-trip time of $roundTripMs ms",
+    async ({ roundTripMs, expectedStatus }) => {
+      const phone = await createScriptedClient()
+
+      phone.server.sendMessage({ type: "heartbeat", roundTripMs })
+
+      expect(getStatus(phone)).toBe(expectedStatus)
+    },
+  )
+
   it("abandons a handshake after 10 s", async () => {
     const phone = await createScriptedClient()
     measureRetryDelayMs(phone)
