@@ -1,4 +1,5 @@
 import type { Production } from "@oncans/protocol"
+import { selectIsConnected } from "@/stores/connection"
 import type { JoinConfirmation, JoinError, JoinState } from "@/stores/join"
 import { type Invite, parseInviteLink } from "@/utils/inviteLink"
 import type { JoinForm } from "@/utils/joinForm"
@@ -123,10 +124,20 @@ export function createJoinService(
     return null
   }
 
-  async function redeemInvite(invite: Invite): Promise<JoinError | null> {
-    const { serverUrl, code } = invite
+  /** After the server's address has changed, the same code must be redeemed at the new one. */
+  function isCurrentInvite({ serverUrl, code }: Invite): boolean {
     const { session } = stores.session.getState()
-    if (session?.inviteCode === code) {
+    if (session?.inviteCode !== code) return false
+    return (
+      session.serverUrl === serverUrl ||
+      selectIsConnected(stores.connection.getState())
+    )
+  }
+
+  async function redeemInvite(invite: Invite): Promise<JoinError | null> {
+    const { serverUrl } = invite
+    const { session } = stores.session.getState()
+    if (isCurrentInvite(invite)) {
       connection.rejoinComms()
       return null
     }

@@ -11,6 +11,7 @@ import {
   flushPromises,
   getJoinError,
   getLineNames,
+  getRequests,
   getSession,
   restartApp,
 } from "../../__tests__/support/actions"
@@ -108,6 +109,21 @@ describe("data deletion", () => {
       expect(getMicGainDb(await restartApp(phone))).toBe(9)
     },
   )
+
+  it("is repeated with a new token after a 401", async () => {
+    const phone = await createScriptedClient()
+    const sendFirstResponse = deferResponse(phone, "DELETE /me")
+    const deletion = phone.client.account.deleteData()
+    await flushPromises()
+    phone.server.resetResponses()
+
+    await sendFirstResponse({ status: 401 })
+
+    expect(await deletion).toBeNull()
+    expect(getRequests(phone, "DELETE /me")[1].headers.Authorization).toBe(
+      "Bearer refreshed-token",
+    )
+  })
 
   it("reports no expired session when the server closes the socket before it responds", async () => {
     const phone = await createScriptedClient()

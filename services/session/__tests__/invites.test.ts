@@ -18,10 +18,17 @@ import {
 } from "../../__tests__/support/actions"
 
 const REDEEM_ROUTE = "POST /invites/redeem"
+const OTHER_INVITE_LINK = createInviteLink(SERVER_URL, "other-code")
+/** The code of `INVITE_LINK` at another address. */
+const MOVED_INVITE_LINK = createInviteLink("http://10.0.0.5", "invite-code")
 
 /** Opens another invite and answers the question whether to replace the sign-in. */
-async function openOtherInvite({ client, adapters }, isAccepted) {
-  adapters.links.openUrl(createInviteLink(SERVER_URL, "other-code"))
+async function openOtherInvite(
+  { client, adapters },
+  isAccepted,
+  link = OTHER_INVITE_LINK,
+) {
+  adapters.links.openUrl(link)
   await flushPromises()
   client.join.answerConfirmation(isAccepted)
   await flushPromises()
@@ -158,6 +165,23 @@ describe("the invite that this phone joined with", () => {
     expect(getStatus(phone)).toBe("connecting")
     expect(phone.client.stores.join.getState().confirmation).toBeNull()
     expect(phone.adapters.http.requests).toEqual([])
+  })
+
+  it("is redeemed at another address while the first one is unreachable", async () => {
+    const phone = await createGuestClient()
+    phone.server.closeConnection()
+
+    await openOtherInvite(phone, true, MOVED_INVITE_LINK)
+
+    expect(getSession(phone).serverUrl).toBe("http://10.0.0.5")
+  })
+
+  it("is not redeemed at another address while connected", async () => {
+    const phone = await createGuestClient()
+
+    await openOtherInvite(phone, true, MOVED_INVITE_LINK)
+
+    expect(getSession(phone).serverUrl).toBe(SERVER_URL)
   })
 
   it("rejoins comms after leaving them", async () => {
