@@ -93,7 +93,11 @@ export function followRoutes({
   watchStores(
     [stores.settings],
     () => stores.settings.getState().audio.route,
-    requestRoute,
+    (route) => {
+      if (route === "speaker")
+        stores.audio.setState({ isSpeakerBlocked: false })
+      requestRoute()
+    },
   )
   watchStores(
     [stores.audio],

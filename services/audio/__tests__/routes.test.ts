@@ -155,6 +155,14 @@ describe("a device without an earpiece that loses its headset", () => {
     expect(adapters.audioEngine.playbackMix.isMuted).toBe(false)
   })
 
+  it("plays on the loudspeaker once the user chooses that route", async () => {
+    const { client, adapters } = await disconnectTabletHeadset("earpiece")
+
+    client.settings.updateAudio({ route: "speaker" })
+
+    expect(adapters.audioEngine.playbackMix.isMuted).toBe(false)
+  })
+
   it("plays again when a headset is connected", async () => {
     const tablet = await disconnectTabletHeadset("earpiece")
 
