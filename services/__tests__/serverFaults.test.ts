@@ -8,6 +8,7 @@ import {
   startRealServer,
   startTestServer,
 } from "@/dev/testServer"
+import { createManualClock } from "@/server/live/__tests__/support/manualClock"
 import {
   doubleTapKey,
   getGain,
@@ -29,7 +30,7 @@ import { startPortMapping } from "./support/portMapping"
 
 /** Starts the real server behind a port mapping, through which it is also configured. */
 async function startMappedProduction() {
-  const server = await startTestServer()
+  const server = await startTestServer({ clock: createManualClock() })
   onTestFinished(server.close)
   const mapping = await startPortMapping(server.port)
   const admin = createRemoteAdmin(
@@ -43,21 +44,26 @@ async function startMappedProduction() {
   }
 }
 
-async function restartServer({ app, databaseUrl, port }, phone) {
+/** Restarts on a new port, because another process can take the one that is released. */
+async function restartServer({ app, databaseUrl }, mapping, phone) {
   await app.close()
-  const restartedServer = await startRealServer({ databaseUrl, port })
+  const restartedServer = await startRealServer({
+    databaseUrl,
+    clock: createManualClock(),
+  })
   onTestFinished(restartedServer.close)
+  mapping.setTargetPort(restartedServer.port)
   await finishBackoff(phone, 1000)
   await waitForStatus(phone, "connected")
 }
 
 describe("after a server restart", () => {
   it("rejoins without a touch, with talk idle", async () => {
-    const { server, members, lineIds } = await startMappedProduction()
+    const { server, mapping, members, lineIds } = await startMappedProduction()
     const [phone] = await joinPhones(members.camera1)
     doubleTapKey(phone, lineIds.cameras)
 
-    await restartServer(server, phone)
+    await restartServer(server, mapping, phone)
 
     expect(getTargets(phone)).toEqual([])
     expect(getMember(phone, phone.id)).toMatchObject({
@@ -67,13 +73,13 @@ describe("after a server restart", () => {
   })
 
   it("has the same route, levels and LISTEN states", async () => {
-    const { server, members, lineIds } = await startMappedProduction()
+    const { server, mapping, members, lineIds } = await startMappedProduction()
     const [phone] = await joinPhones(members.camera1)
     phone.client.settings.updateAudio({ route: "speaker" })
     phone.client.settings.updateLine(lineIds.cameras, { listenLevel: 35 })
     phone.client.settings.updateLine(lineIds.floor, { listenOn: false })
 
-    await restartServer(server, phone)
+    await restartServer(server, mapping, phone)
 
     expect(phone.adapters.audioEngine.activeRoute).toBe("speaker")
     expect(getGain(phone, lineIds.cameras)).toBe(0.35)

@@ -6,14 +6,15 @@ import { createNodeSocketFactory } from "@/dev/fakes/nodeSocket"
 import { startFakeServer } from "@/dev/fakeServer/startFakeServer"
 import { seedProduction } from "@/dev/seed/seedProduction"
 import { TEST_PRODUCTION } from "@/dev/seed/testProduction"
+import { createManualClock } from "@/server/live/__tests__/support/manualClock"
 import { createClient } from "@/services/createClient"
 import { flushPromises, getMember, getStatus, holdRow } from "./actions"
 
 const MARKER_SPEECH = "marker"
 
-/** Starts the fake server with `TEST_PRODUCTION`, until the test ends. */
+/** Starts the fake server until the test ends. Its clock stands still, so no socket times out. */
 export async function startProduction() {
-  const server = await startFakeServer()
+  const server = await startFakeServer({ clock: createManualClock() })
   onTestFinished(() => server.close())
   return { server, ...(await seedProduction(server.admin, TEST_PRODUCTION)) }
 }

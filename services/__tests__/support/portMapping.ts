@@ -20,6 +20,9 @@ export async function startPortMapping(targetPort) {
 
   return {
     url: `http://127.0.0.1:${(server.address() as AddressInfo).port}`,
+    setTargetPort(port) {
+      targetPort = port
+    },
     /** Leaves the current connections open, and forwards nothing more on them. */
     stopForwarding() {
       for (const socket of sockets) socket.unpipe()
