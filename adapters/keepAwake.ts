@@ -3,12 +3,13 @@ import type { KeepAwake } from "@/services/device/deviceAdapters"
 
 const TAG = "comms"
 
+/**
+ * Android rejects both calls while it has no activity. A tag that stays active in this way would
+ * make the next activation do nothing, so every change starts with a deactivation.
+ */
 export const keepAwake: KeepAwake = {
   setEnabled: (isEnabled) => {
-    const request = isEnabled
-      ? activateKeepAwakeAsync(TAG)
-      : deactivateKeepAwake(TAG)
-    // Android rejects while it has no activity, and so no screen to keep awake.
-    request.catch(() => undefined)
+    deactivateKeepAwake(TAG).catch(() => undefined)
+    if (isEnabled) activateKeepAwakeAsync(TAG).catch(() => undefined)
   },
 }
