@@ -13,7 +13,7 @@ import { createNetworkMonitor } from "./networkMonitor"
 import { createSocketFactory } from "./socketFactory"
 import { createSettingsStorage, tokenStorage } from "./storage"
 import { createAndroidTimers, iosTimers } from "./timers"
-import { createVibration } from "./vibration"
+import { createAndroidVibration, createIosVibration } from "./vibration"
 
 /** Call it once: the adapters listen to the native module for the life of the runtime. */
 export function createNativeAdapters(): DeviceAdapters {
@@ -32,7 +32,9 @@ export function createNativeAdapters(): DeviceAdapters {
     keepAwake,
     microphonePermission,
     links,
-    vibration: createVibration(androidModule, timers),
+    vibration: androidModule
+      ? createAndroidVibration(androidModule)
+      : createIosVibration(timers),
     systemInfo: {
       appVersion: nativeApplicationVersion ?? "",
       getLanguageTags: () => getLocales().map((locale) => locale.languageTag),

@@ -15,11 +15,15 @@ function playHapticPulse(durationMs: number): void {
   }
 }
 
-/** Both systems ignore haptics from the background, so a locked phone uses the vibrator. */
-export function createVibration(
-  androidModule: AndroidModule | null,
-  timers: Timers,
+/** Android's haptics are too weak for a pocket, and stop when touch feedback is turned off. */
+export function createAndroidVibration(
+  androidModule: AndroidModule,
 ): Vibration {
+  return { playPattern: (patternMs) => androidModule.playVibration(patternMs) }
+}
+
+/** iOS ignores haptics from the background, so a locked phone uses the system vibration. */
+export function createIosVibration(timers: Timers): Vibration {
   function schedulePulses(
     patternMs: readonly number[],
     playPulse: (durationMs: number) => void,
@@ -36,8 +40,6 @@ export function createVibration(
     playPattern: (patternMs) => {
       if (foregroundMonitor.isForeground()) {
         schedulePulses(patternMs, playHapticPulse)
-      } else if (androidModule) {
-        androidModule.playVibration(patternMs)
       } else {
         schedulePulses(patternMs, () => SystemVibration.vibrate())
       }
