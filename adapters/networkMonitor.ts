@@ -1,4 +1,4 @@
-import NetInfo from "@react-native-community/netinfo"
+import NetInfo, { NetInfoStateType } from "@react-native-community/netinfo"
 import type { AndroidModule } from "@/modules/intercom-audio"
 import type { NetworkMonitor } from "@/services/device/deviceAdapters"
 
@@ -14,7 +14,7 @@ export function createNetworkMonitor(
       let isDefaultCellular = false
       return NetInfo.addEventListener(({ isConnected, type }) => {
         if (isConnected === null) return
-        if (isConnected) isDefaultCellular = type === "cellular"
+        if (isConnected) isDefaultCellular = type === NetInfoStateType.cellular
         // NetInfo follows the default network, which is cellular if Wi-Fi has no internet access.
         // Its loss does not affect a socket on Wi-Fi.
         if (!isConnected && isDefaultCellular && isWifiPreferred) return

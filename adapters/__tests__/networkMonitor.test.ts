@@ -4,6 +4,7 @@ import { createNetworkMonitor } from "../networkMonitor"
 
 vi.mock("@react-native-community/netinfo", () => ({
   default: { configure: vi.fn(), addEventListener: vi.fn() },
+  NetInfoStateType: { cellular: "cellular" },
 }))
 
 async function startMonitor({ defaultNetworkType, isWifiPreferred }) {
