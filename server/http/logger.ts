@@ -10,6 +10,8 @@ import {
 /** Keeps successful requests out of the log, for routes that clients poll. */
 export const POLLED_ROUTE_LOG_LEVEL = "warn"
 
+const MAX_UNREAD_LOG_BYTES = 4 * 1024 * 1024
+
 /** Logs the route pattern, because a URL can contain a token or an invite code. */
 function serializeRequest(request: FastifyRequest): object {
   return {
@@ -25,10 +27,24 @@ function serializeError(error: NodeJS.ErrnoException): object {
   return { type, code: error.code, message, stack }
 }
 
-/** Writes JSON lines to `destination`, by default standard output. */
+/**
+ * Discards the lines that standard output cannot take. pino's default would
+ * block the event loop, and so all audio, on a stalled reader or a full disk.
+ */
+function createStdoutDestination(): DestinationStream {
+  const { stdout } = process
+  stdout.on("error", () => {})
+  return {
+    write(line) {
+      if (stdout.writableLength < MAX_UNREAD_LOG_BYTES) stdout.write(line)
+    },
+  }
+}
+
+/** Writes JSON lines to `destination`. */
 export function createLogger(
   level: LevelWithSilent,
-  destination?: DestinationStream,
+  destination = createStdoutDestination(),
 ): Logger {
   return pino(
     {
