@@ -75,7 +75,7 @@ export const productionRoutes = {
     schema: {
       summary: "Rename a production",
       params,
-      body: productionNameRequestSchema,
+      body: productionNameRequestSchema.partial(),
       response: { 200: adminProductionSchema },
     },
   },

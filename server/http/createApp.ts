@@ -22,16 +22,19 @@ export interface AppOptions {
   trustProxy?: boolean | string[]
 }
 
-/** Many clients send a Content-Type with no body, which Fastify would refuse. */
-const ignoreContentTypeWithoutBody: onRequestHookHandler = (
-  { raw: { headers }, routeOptions },
-  _reply,
-  done,
-) => {
-  const hasBody =
-    "transfer-encoding" in headers || Number(headers["content-length"]) > 0
-  if (!hasBody && !routeOptions.schema?.body) delete headers["content-type"]
-  done()
+/**
+ * Reads a body of any Content-Type as JSON, and an empty one as absent. Many
+ * clients and proxies label or chunk an empty body, which Fastify would refuse.
+ */
+function addJsonParser(app: FastifyInstance): void {
+  const parseJson = app.getDefaultJsonParser("error", "error")
+  app.removeAllContentTypeParsers()
+  app.addContentTypeParser<string>(
+    "*",
+    { parseAs: "string" },
+    (request, body, done) =>
+      body === "" ? done(null) : parseJson(request, body, done),
+  )
 }
 
 /** Responses carry tokens and invite codes. Static files override the header. */
@@ -64,7 +67,7 @@ export async function createApp(
   app.setNotFoundHandler(({ method }) => {
     throw new ApiError("not_found", `No ${method} route matches the path`)
   })
-  app.addHook("onRequest", ignoreContentTypeWithoutBody)
+  addJsonParser(app)
   app.addHook("onRequest", disableCaching)
 
   // The options switched off need https, and a venue's LAN is often plain http.

@@ -10,6 +10,9 @@ function toApiError(error: FastifyError): ApiError {
       `The request body must be at most ${MAX_HTTP_BODY_BYTES} bytes`,
     )
   }
+  if (error.code === "FST_ERR_CTP_INVALID_JSON_BODY") {
+    return new ApiError("invalid_input", "The request body is not valid JSON")
+  }
   if (error.statusCode !== undefined && error.statusCode < 500) {
     return new ApiError("invalid_input", error.message)
   }
@@ -26,5 +29,7 @@ export function handleError(
   if (error instanceof RateLimitError) {
     reply.header("Retry-After", error.retryAfterSeconds)
   }
+  // Fastify would close the connection, which fails a client's upload before it reads this.
+  if (code === "body_too_large") reply.removeHeader("Connection")
   reply.code(statusCode).send({ code, message } satisfies ErrorResponse)
 }

@@ -1,5 +1,7 @@
 import { MAX_HTTP_BODY_BYTES } from "@oncans/protocol"
-import { describe, expect, it } from "vitest"
+import { once } from "node:events"
+import http from "node:http"
+import { describe, expect, it, onTestFinished } from "vitest"
 import { startSharedServer } from "../../__tests__/serverFixture"
 
 const server = await startSharedServer()
@@ -15,6 +17,23 @@ async function postText(path, body, contentType = "application/json") {
   })
   return { status: response.status, ...(await response.json()) }
 }
+
+function createRequest(path, headers = {}) {
+  const request = http.request(server.url + path, { method: "POST", headers })
+  onTestFinished(() => void request.destroy())
+  return request
+}
+
+describe("a JSON body", () => {
+  it.each(["text/plain", "application/x-www-form-urlencoded"])(
+    "is read under the Content-Type %s",
+    async (contentType) => {
+      expect(
+        await postText("/admin/productions", '{"name":"News"}', contentType),
+      ).toMatchObject({ status: 201, name: "News" })
+    },
+  )
+})
 
 describe("bad input", () => {
   it.each([
@@ -42,16 +61,25 @@ describe("bad input", () => {
   })
 
   it("is 413 past 1 MiB", async () => {
-    const response = await server.app.inject({
-      method: "POST",
-      url: "/invites/redeem",
-      body: { code: "x".repeat(MAX_HTTP_BODY_BYTES) },
-    })
+    const body = '{"code":"a"}'.padEnd(MAX_HTTP_BODY_BYTES + 1)
 
-    expect([response.statusCode, response.json().code]).toEqual([
-      413,
-      "body_too_large",
+    expect(await postText("/invites/redeem", body)).toMatchObject({
+      status: 413,
+      code: "body_too_large",
+    })
+  })
+
+  it("lets a client finish a body that is too large, and then read the 413", async () => {
+    const request = createRequest("/invites/redeem")
+
+    request.end(Buffer.alloc(32 * MAX_HTTP_BODY_BYTES))
+
+    const [[response]] = await Promise.all([
+      once(request, "response"),
+      once(request, "finish"),
     ])
+    expect(response.statusCode).toBe(413)
+    expect(response.headers.connection).not.toBe("close")
   })
 
   it.each([
@@ -75,6 +103,17 @@ describe("a route that takes no body", () => {
       })
     },
   )
+
+  it("accepts an empty chunked body", async () => {
+    const request = createRequest("/auth/refresh", {
+      Authorization: `Bearer ${server.admin.token}`,
+      "Transfer-Encoding": "chunked",
+    })
+
+    const [response] = await once(request.end(), "response")
+
+    expect(response.statusCode).toBe(200)
+  })
 })
 
 describe("the console", () => {

@@ -65,6 +65,17 @@ describe("a production", () => {
     await expect.poll(() => socket.config.production.name).toBe("Late News")
   })
 
+  it("is unchanged by a PATCH without fields", async () => {
+    const { params } = await createProduction(admin, { name: "Late News" })
+
+    expect(
+      await admin.callRoute(productionRoutes.updateProduction, {
+        params,
+        body: {},
+      }),
+    ).toMatchObject({ name: "Late News" })
+  })
+
   it("is 404 once deleted", async () => {
     const { params } = await createProduction(admin, { template: "studioShow" })
 
