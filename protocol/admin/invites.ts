@@ -4,6 +4,9 @@ import { dateTimeSchema } from "../model"
 import { idSchema, productionParamsSchema } from "./fields"
 import { type AdminRoutes, NO_CONTENT } from "./route"
 
+const MIN_EXPIRY_YEAR = 1970
+const MAX_EXPIRY_YEAR = 9999
+
 export const inviteStateSchema = z.enum([
   "active",
   "used",
@@ -12,11 +15,29 @@ export const inviteStateSchema = z.enum([
 ])
 export type InviteState = z.infer<typeof inviteStateSchema>
 
+/** Also accepts a time without seconds, and an offset as strftime's %z writes it: +0200. */
+const expirySchema = z
+  .string()
+  .overwrite((time) => time.replace(/([+-]\d\d)(\d\d)$/, "$1:$2"))
+  .pipe(
+    z.union(
+      [
+        dateTimeSchema,
+        z.iso.datetime({ offset: true, precision: z.TimePrecision.Minute }),
+      ],
+      "Must be an ISO 8601 time with an offset, such as 2030-01-31T18:00:00Z",
+    ),
+  )
+  .refine((time) => {
+    const year = new Date(time).getUTCFullYear()
+    return year >= MIN_EXPIRY_YEAR && year <= MAX_EXPIRY_YEAR
+  }, `Must be in the years ${MIN_EXPIRY_YEAR} to ${MAX_EXPIRY_YEAR}`)
+
 export const createInviteRequestSchema = z.object({
   memberId: idSchema,
   /** false is accepted only for a member whose role is `crew`. */
   singleUse: z.boolean(),
-  expiresAt: dateTimeSchema,
+  expiresAt: expirySchema,
 })
 export type CreateInviteRequest = z.infer<typeof createInviteRequestSchema>
 
@@ -25,6 +46,7 @@ export const adminInviteSchema = createInviteRequestSchema.extend({
   productionId: z.string(),
   state: inviteStateSchema,
   useCount: z.int(),
+  expiresAt: dateTimeSchema,
   createdAt: dateTimeSchema,
   code: z.string(),
   serverUrl: z.string(),
@@ -84,7 +106,7 @@ export const inviteRoutes = {
       params: productionParamsSchema,
       body: z.object({
         memberIds: z.array(idSchema).min(1).max(MAX_MEMBER_COUNT),
-        expiresAt: dateTimeSchema,
+        expiresAt: expirySchema,
       }),
       response: { 201: z.array(adminInviteSchema) },
     },

@@ -34,6 +34,26 @@ describe("invites", () => {
     )
   })
 
+  it.each([
+    "2999-01-01T02:00:00+02:00",
+    "2999-01-01T02:00:00+0200",
+    "2999-01-01T00:00Z",
+    "2999-01-01T00:00:00.000000+00:00",
+  ])("accept the expiry %s", async (expiresAt) => {
+    const invite = await production.addInvite(member.id, { expiresAt })
+
+    expect(invite.expiresAt).toBe(FUTURE_TIME)
+  })
+
+  it.each(["0027-01-01T00:00:00Z", "2999-01-01T00:00:00", "tomorrow"])(
+    "refuse the expiry %s",
+    async (expiresAt) => {
+      await expect(
+        production.addInvite(member.id, { expiresAt }),
+      ).rejects.toMatchObject({ status: 400 })
+    },
+  )
+
   it("are listed with their states", async () => {
     const active = await production.addInvite(member.id)
     const expired = await production.addInvite(member.id, {
