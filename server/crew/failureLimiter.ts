@@ -47,9 +47,11 @@ export class FailureLimiter {
 
     await assertBelowLimits(counters)
     const result = await attempt()
+    const hasFailed = result instanceof ApiError
     // Concurrent guesses all pass the first check, so this one withholds their results.
-    await assertBelowLimits(counters)
-    if (result instanceof ApiError) {
+    // A successful redeem is exempt: it has used up its invite, and codes cannot be guessed.
+    if (hasFailed || email !== undefined) await assertBelowLimits(counters)
+    if (hasFailed) {
       await Promise.all(
         counters.map(({ limiter, key }) => limiter.penalty(key)),
       )

@@ -2,7 +2,7 @@ import {
   MAX_FAILURES_PER_ACCOUNT,
   MAX_FAILURES_PER_ADDRESS,
 } from "@oncans/protocol"
-import { describe, expect, it } from "vitest"
+import { describe, expect, it, vi } from "vitest"
 import { createProduction, createSignedInAccount } from "@/dev/testServer"
 import {
   advanceDate,
@@ -88,6 +88,21 @@ describe("the limit per address", () => {
     )
 
     expect(countStatuses(responses)).toEqual({ 404: 99, 429: 1 })
+  })
+
+  it("does not withhold a session whose invite is already used up", async () => {
+    const production = await createProduction(server.admin)
+    const { id } = await production.addMember("Runner")
+    const { code } = await production.addInvite(id)
+    const client = createClient()
+    // The limit is reached between the redeem's commit and its response.
+    vi.spyOn(server.hub, "reloadProduction").mockImplementationOnce(() =>
+      runConcurrently(MAX_FAILURES_PER_ADDRESS, () =>
+        client.redeemInvite(code),
+      ),
+    )
+
+    expect(await client.redeemInvite(code)).toMatchObject({ status: 200 })
   })
 
   it("does not count successes", async () => {
