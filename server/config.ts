@@ -1,5 +1,6 @@
 import { readFileSync } from "node:fs"
 import { createSecureContext } from "node:tls"
+import { parseIntoClientConfig } from "pg-connection-string"
 import * as z from "zod"
 import { StartupError } from "./startupError"
 
@@ -11,9 +12,18 @@ const proxyListSchema = z
   .transform((list) => list.split(",").map((address) => address.trim()))
   .pipe(z.array(z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()])))
 
+/** `URL` would refuse PostgreSQL's form for a Unix socket, postgres://USER@/NAME?host=PATH. */
+function isDatabaseUrl(url: string): boolean {
+  try {
+    parseIntoClientConfig(url)
+  } catch {
+    return false
+  }
+  return /^postgres(ql)?:\/\//.test(url)
+}
+
 const environmentSchema = z.object({
-  DATABASE_URL: z.url({
-    protocol: /^postgres(ql)?$/,
+  DATABASE_URL: z.stringFormat("databaseUrl", isDatabaseUrl, {
     error: "must be a URL such as postgres://oncans:PASSWORD@localhost/oncans",
   }),
   HOST: z.string().default("0.0.0.0"),

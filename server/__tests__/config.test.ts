@@ -17,11 +17,6 @@ describe("parseEnvironment", () => {
   })
 
   it.each([
-    [
-      "DATABASE_URL",
-      "postgresql:///oncans?host=/run/postgresql",
-      "postgresql:///oncans?host=/run/postgresql",
-    ],
     ["PORT", " 9000 ", 9000],
     ["PUBLIC_URL", "HTTPS://Comms.Example.com/", "https://comms.example.com"],
     ["PUBLIC_URL", "http://10.0.0.5:8080", "http://10.0.0.5:8080"],
@@ -35,7 +30,15 @@ describe("parseEnvironment", () => {
   })
 
   it.each([
+    "postgresql:///oncans?host=/run/postgresql",
+    "postgres://oncans@/oncans?host=/run/postgresql",
+  ])("accepts the Unix socket address %s", (url) => {
+    expect(parseEnvironment({ DATABASE_URL: url }).DATABASE_URL).toBe(url)
+  })
+
+  it.each([
     ["DATABASE_URL", undefined],
+    ["DATABASE_URL", "postgres://localhost:port/oncans"],
     ["DATABASE_URL", "mysql://localhost/oncans"],
     ["PORT", "http"],
     ["PORT", "65536"],
