@@ -71,10 +71,15 @@ export async function refreshToken(
   return { token, expiresAt }
 }
 
-export function logOut(context: ServerContext, token: string): Promise<void> {
-  return commitChanges(context, async (db, changes) => {
-    const storedToken = await findToken(db, token, TOKEN_REFRESH_WINDOW_MS)
-    if (!storedToken) return
+export async function logOut(
+  context: ServerContext,
+  token: string,
+): Promise<void> {
+  const storedToken = await context.database.query((db) =>
+    findToken(db, token, TOKEN_REFRESH_WINDOW_MS),
+  )
+  if (!storedToken) return
+  await commitChanges(context, async (db, changes) => {
     await deleteSession(db, storedToken.sessionId)
     changes.revokedSessionIds.push(storedToken.sessionId)
   })

@@ -1,7 +1,8 @@
 import { Mutex } from "async-mutex"
 import { type SQL, sql } from "drizzle-orm"
 import { drizzle, type NodePgDatabase } from "drizzle-orm/node-postgres"
-import { Pool } from "pg"
+import { setTimeout } from "node:timers/promises"
+import { Pool, type PoolClient } from "pg"
 import {
   DATABASE_TIMEOUT_MS,
   getClientConfig,
@@ -19,6 +20,8 @@ type Work<Result> = (db: Connection) => Promise<Result>
 export class Database {
   private readonly pool: Pool
   private readonly writeMutex = new Mutex(new DatabaseUnavailableError())
+  /** A Drizzle instance caches column names, so each client keeps its own. */
+  private readonly connections = new WeakMap<PoolClient, Connection>()
 
   constructor(databaseUrl: string) {
     this.pool = new Pool({
@@ -38,9 +41,12 @@ export class Database {
     const client = await this.pool.connect().catch((cause: unknown) => {
       throw new DatabaseUnavailableError(cause)
     })
+    const db =
+      this.connections.get(client) ?? drizzle({ client, casing: "snake_case" })
+    this.connections.set(client, db)
     let isBroken = false
     try {
-      return await work(drizzle({ client, casing: "snake_case" }))
+      return await work(db)
     } catch (cause) {
       const error = translateQueryError(cause)
       isBroken = error instanceof DatabaseUnavailableError
@@ -72,6 +78,14 @@ export class Database {
         throw error
       }
     })
+  }
+
+  /** Resolves once no write is running or queued, or after `timeoutMs`. */
+  waitForWrites(timeoutMs: number): Promise<void> {
+    return Promise.race([
+      this.writeMutex.waitForUnlock(),
+      setTimeout(timeoutMs, undefined, { ref: false }),
+    ])
   }
 
   isUp(): Promise<boolean> {

@@ -109,9 +109,13 @@ export async function redeemInvite(
   if (!invite) return "unknown"
 
   const keyHash = idempotencyKey ? hashSecret(idempotencyKey) : null
-  if (keyHash) {
+  if (keyHash && invite.useCount > 0) {
     const repeatedSession = await repeatRedemption(db, invite, keyHash)
-    if (repeatedSession) return repeatedSession
+    if (repeatedSession) {
+      // The hub may not have learnt of the first redeem yet.
+      changes.productionIds.push(invite.productionId)
+      return repeatedSession
+    }
   }
 
   const state = getInviteState(invite)

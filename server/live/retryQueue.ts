@@ -10,6 +10,8 @@ interface Entry {
   /** null once the newest task has succeeded. */
   task: Task | null
   mutex: Mutex
+  /** The attempt that waits for `mutex`. Every caller until it starts shares it. */
+  nextAttempt: Promise<void> | null
   hasFailed: boolean
 }
 
@@ -37,6 +39,7 @@ export class RetryQueue {
     const entry = this.entries.get(key) ?? {
       task,
       mutex: new Mutex(),
+      nextAttempt: null,
       hasFailed: false,
     }
     entry.task = task
@@ -57,7 +60,8 @@ export class RetryQueue {
   }
 
   private attemptTask(key: string, entry: Entry): Promise<void> {
-    return entry.mutex.runExclusive(async () => {
+    entry.nextAttempt ??= entry.mutex.runExclusive(async () => {
+      entry.nextAttempt = null
       const { task } = entry
       if (!task) return
       try {
@@ -74,5 +78,6 @@ export class RetryQueue {
         this.entries.delete(key)
       }
     })
+    return entry.nextAttempt
   }
 }

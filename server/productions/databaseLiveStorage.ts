@@ -9,6 +9,9 @@ import type { ProductionConfig } from "../live/productionConfig"
 import { listMembers } from "../members/members"
 import { findProduction } from "./productionAccess"
 
+/** In a burst of writes, such as a whole crew redeeming invites, one read covers this long. */
+const MAX_LOAD_DELAY_MS = 250
+
 async function loadProductionConfig(
   db: Connection,
   productionId: string,
@@ -27,12 +30,17 @@ async function loadProductionConfig(
 export function createDatabaseLiveStorage(database: Database): LiveStorage {
   return {
     verifyToken: (token) => verifyStoredToken(database, token),
-    loadProduction: (productionId) =>
-      database.readSnapshot((db) => loadProductionConfig(db, productionId)),
+    loadProduction: async (productionId) => {
+      await database.waitForWrites(MAX_LOAD_DELAY_MS)
+      return database.readSnapshot((db) =>
+        loadProductionConfig(db, productionId),
+      )
+    },
     revokeSession: (sessionId) =>
       database.write((db) => deleteSession(db, sessionId)),
+    // One statement outside the write queue, so that it is stored even if the process is killed next.
     saveTally: async (memberId, tally) => {
-      await database.write((db) =>
+      await database.query((db) =>
         db.update(members).set({ tally }).where(eq(members.id, memberId)),
       )
     },

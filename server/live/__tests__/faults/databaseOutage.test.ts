@@ -138,6 +138,23 @@ describe("while PostgreSQL is unreachable", () => {
   })
 })
 
+describe("while a long write holds the write queue", () => {
+  it("stores a manual tally at once", async ({ server, show }) => {
+    const memberId = show.memberIds.camera1
+    const statement = `select tally from members where id = '${memberId}'`
+
+    await server.database.write(async () => {
+      show.clients.director.sendMessage(
+        createEvent("tally", memberId, "program"),
+      )
+
+      await expect
+        .poll(() => queryDatabase(server.databaseUrl, statement))
+        .toEqual([{ tally: "program" }])
+    })
+  })
+})
+
 describe("when PostgreSQL returns", () => {
   it("has signed nobody out", async ({ server, show }) => {
     const credentials = show.credentials.camera1
