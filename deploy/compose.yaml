@@ -21,7 +21,9 @@ services:
       LOG_LEVEL: ${LOG_LEVEL:-}
     ports:
       - ${PUBLISHED_PORT:-8080}:8080
-      # Also publish the port of each TSL tally source, such as 8900:8900/udp.
+      # Also publish the port of each TSL tally source:
+      # - 8900:8900/tcp
+      # - 8900:8900/udp
 
   database:
     image: postgres:17-bookworm

@@ -1,5 +1,11 @@
 import { MAX_FAILURES_PER_ACCOUNT } from "@oncans/protocol"
-import { beforeEach, describe, expect, it } from "vitest"
+import {
+  apiKeyRoutes,
+  createFeedUrl,
+  getFeedOutputArguments,
+} from "@oncans/protocol/admin"
+import { execa } from "execa"
+import { beforeEach, describe, expect, it, onTestFinished } from "vitest"
 import { connectSocket } from "@/dev/socketClient/connect"
 import { createProduction } from "@/dev/testServer"
 import {
@@ -7,7 +13,11 @@ import {
   runConcurrently,
   startSharedServer,
 } from "@/server/__tests__/serverFixture"
-import { createSharedCertificate, startHaproxy } from "./tlsSupport"
+import {
+  createSharedCertificate,
+  findProgram,
+  startHaproxy,
+} from "./tlsSupport"
 
 const certificate = await createSharedCertificate()
 const server = await startSharedServer({ trustProxy: ["127.0.0.1"] })
@@ -15,6 +25,7 @@ const production = await createProduction(server.admin, {
   template: "studioShow",
 })
 const lines = await production.listLines()
+const programmeLine = lines.find(({ kind }) => kind === "programme")
 const [director, producer] = await production.listMembers()
 let proxy
 
@@ -31,6 +42,27 @@ async function joinThroughProxy(member) {
   return { code, session, socket }
 }
 
+/** Resolves once `socket` has received half a second of an endless FFmpeg feed. */
+async function startFeedThroughProxy(socket) {
+  const key = await server.admin.callRoute(apiKeyRoutes.createApiKey, {
+    params: production.params,
+    body: { name: "Sound desk" },
+  })
+  const feedUrl = createFeedUrl(proxy.url, production.id, programmeLine.id)
+  const ffmpeg = execa(
+    findProgram("ffmpeg"),
+    [
+      ...["-re", "-f", "lavfi", "-i", "sine"],
+      ...["-tls_verify", "1", "-ca_file", certificate.certificatePath],
+      ...getFeedOutputArguments(feedUrl, key.apiKey),
+    ],
+    { reject: false, stdin: "ignore" },
+  )
+  onTestFinished(() => void ffmpeg.kill())
+  await socket.waitUntil(() => socket.frames.length >= 50)
+  return { ffmpeg, apiKeyId: key.id }
+}
+
 describe("deploy/haproxy.cfg", () => {
   it("carries talk between two guests who joined over TLS", async () => {
     const talker = await joinThroughProxy(director)
@@ -45,6 +77,26 @@ describe("deploy/haproxy.cfg", () => {
     await expect
       .poll(() => listener.socket.frames)
       .toMatchObject([{ targets: [lineId], packet }])
+  })
+
+  it("plays a feed while its request is still open", async () => {
+    const { socket } = await joinThroughProxy(director)
+
+    const { ffmpeg } = await startFeedThroughProxy(socket)
+
+    expect(socket.frames[0].targets).toEqual([programmeLine.id])
+    expect(ffmpeg.exitCode).toBeNull()
+  })
+
+  it("stops FFmpeg when its API key is revoked", async () => {
+    const { socket } = await joinThroughProxy(director)
+    const { ffmpeg, apiKeyId } = await startFeedThroughProxy(socket)
+
+    await server.admin.callRoute(apiKeyRoutes.revokeApiKey, {
+      params: { ...production.params, apiKeyId },
+    })
+
+    expect((await ffmpeg).failed).toBe(true)
   })
 
   it("gives invites the proxy's address, whatever the client claims", async () => {

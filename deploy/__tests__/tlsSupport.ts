@@ -11,7 +11,7 @@ import { createCertificate } from "@/dev/testServer/certificate"
 
 const HAPROXY_CONFIG_PATH = join(import.meta.dirname, "../haproxy.cfg")
 
-function findProgram(name) {
+export function findProgram(name) {
   // Debian installs HAProxy outside an ordinary user's PATH.
   const path = which.sync(name, {
     path: `${process.env.PATH}:/usr/sbin`,

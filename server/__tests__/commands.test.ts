@@ -18,6 +18,7 @@ import {
   logIn,
   queryDatabase,
   sendRequest,
+  startDatabaseProxy,
 } from "@/dev/testServer"
 
 const SERVER_DIRECTORY = join(import.meta.dirname, "..")
@@ -34,7 +35,7 @@ beforeEach(async () => {
   return database.drop
 })
 
-function runBuiltScript(args, { input = "", ...variables } = {}) {
+function runBuiltScript(args, { env = {}, ...options } = {}) {
   const subprocess = execa(process.execPath, args, {
     cwd: SERVER_DIRECTORY,
     env: {
@@ -43,10 +44,11 @@ function runBuiltScript(args, { input = "", ...variables } = {}) {
       PORT: "0",
       LOG_LEVEL: "info",
       USER: undefined,
-      ...variables,
+      ...env,
     },
-    input,
+    input: "",
     reject: false,
+    ...options,
   })
   onTestFinished(() => void subprocess.kill("SIGKILL"))
   return subprocess
@@ -56,8 +58,8 @@ function runCreateAdmin(email, input) {
   return runBuiltScript(["dist/createAdmin.js", "--email", email], { input })
 }
 
-async function startServer() {
-  const subprocess = runBuiltScript(["dist/main.js"])
+async function startServer(env = {}) {
+  const subprocess = runBuiltScript(["dist/main.js"], { env })
   let output = ""
   subprocess.stdout.on("data", (chunk) => (output += chunk))
   await expect.poll(() => output).toContain("Server listening at")
@@ -84,9 +86,12 @@ describe("the built server", () => {
     expect(await queryDatabase(databaseUrl, "select * from users")).toEqual([])
   })
 
-  it("closes sockets with 1012 and exits with 0 on SIGTERM", async () => {
-    const { subprocess, url } = await startServer()
+  it("closes with 1012 and exits at SIGTERM, although the database link is dead", async () => {
+    const proxy = await startDatabaseProxy(databaseUrl)
+    onTestFinished(proxy.close)
+    const { subprocess, url } = await startServer({ DATABASE_URL: proxy.url })
     const { socket } = await connectAccount(url)
+    proxy.discardTraffic()
 
     subprocess.kill("SIGTERM")
 
@@ -120,7 +125,7 @@ describe("the built server", () => {
     url.pathname += "_missing"
 
     const { exitCode, stderr } = await runBuiltScript(["dist/main.js"], {
-      DATABASE_URL: url.href,
+      env: { DATABASE_URL: url.href },
     })
 
     expect(exitCode).toBe(1)
