@@ -48,3 +48,16 @@ it("stores but does not open a sign-in that completes after stop", async () => {
   expect(adapters.socketFactory.sockets).toEqual([])
   expect(adapters.tokenStorage.value).toContain("invite-token")
 })
+
+it("ignores the device's events after stop", async () => {
+  const { client, adapters } = await createScriptedClient()
+  const getPermissionStatus = vi.spyOn(
+    adapters.microphonePermission,
+    "getStatus",
+  )
+
+  client.stop()
+  adapters.foregroundMonitor.setForeground(true)
+
+  expect(getPermissionStatus).not.toHaveBeenCalled()
+})

@@ -17,6 +17,13 @@ function createClientWithPermission(status) {
   return createScriptedClient({ adapters })
 }
 
+function failAudio({ adapters }) {
+  adapters.audioEngine.emitEvent({
+    type: "failed",
+    failure: "outputUnavailable",
+  })
+}
+
 describe("the microphone permission", () => {
   it("is offered on first reaching the Panel", async () => {
     const phone = await createClientWithPermission("undetermined")
@@ -31,6 +38,14 @@ describe("the microphone permission", () => {
     phone.client.talk.pressKey("cameras")
 
     expect(getAudioState(phone).isPermissionSheetOpen).toBe(true)
+  })
+
+  it("closes its sheet when the system prompt opens", async () => {
+    const phone = await createClientWithPermission("undetermined")
+
+    void phone.client.permission.requestMicrophone()
+
+    expect(getAudioState(phone).isPermissionSheetOpen).toBe(false)
   })
 
   it("starts capture once it is granted", async () => {
@@ -116,10 +131,7 @@ describe("an audio failure", () => {
 
   it("is retried without a touch", async () => {
     const phone = await createScriptedClient()
-    phone.adapters.audioEngine.emitEvent({
-      type: "failed",
-      failure: "outputUnavailable",
-    })
+    failAudio(phone)
 
     phone.server.advanceTime(1000)
     await flushPromises()
@@ -128,6 +140,47 @@ describe("an audio failure", () => {
       status: "running",
       failure: null,
     })
+  })
+
+  it("is retried three times at most", async () => {
+    const adapters = createFakeAdapters()
+    adapters.audioEngine.startFailure = "deviceBusy"
+    const phone = await createScriptedClient({ adapters })
+    const start = vi.spyOn(adapters.audioEngine, "start")
+
+    for (const delayMs of [1000, 2000, 4000, 60_000]) {
+      phone.server.advanceTime(delayMs)
+      await flushPromises()
+    }
+
+    expect(start).toHaveBeenCalledTimes(3)
+  })
+
+  it("is not retried after the user has left comms", async () => {
+    const phone = await createScriptedClient()
+    failAudio(phone)
+
+    phone.client.connection.leaveComms()
+    phone.adapters.timers.advanceTime(1000)
+
+    expect(phone.adapters.audioEngine.isRunning).toBe(false)
+  })
+
+  it("is ignored when it is reported after the user has left comms", async () => {
+    const phone = await createScriptedClient()
+    phone.client.connection.leaveComms()
+
+    failAudio(phone)
+
+    expect(getAudioState(phone).status).toBe("stopped")
+  })
+
+  it("vibrates", async () => {
+    const phone = await createScriptedClient()
+
+    failAudio(phone)
+
+    expect(phone.adapters.vibration.playedPatterns).toHaveLength(1)
   })
 
   it("of the microphone alone leaves the user listening", async () => {

@@ -1,4 +1,5 @@
-import { describe, expect, it } from "vitest"
+import { describe, expect, it, vi } from "vitest"
+import { createFakeAdapters } from "@/dev/fakes/fakeAdapters"
 import { OWN_MEMBER_ID, SAMPLE_LINES } from "@/dev/fakes/sampleProduction"
 import { createScriptedClient } from "@/dev/fakes/scriptedClient"
 import {
@@ -99,6 +100,16 @@ describe("ducking", () => {
     expect(getDuckingDb(phone).cameras).toBe(0)
   })
 
+  it("does not apply to the caller of a private call", async () => {
+    const phone = await createScriptedClient()
+
+    phone.server.updateMember(OWN_MEMBER_ID, {
+      talkingOn: ["private:director"],
+    })
+
+    expect(getDuckingDb(phone).cameras).toBe(0)
+  })
+
   it("is gone after a reconnection during which the call ended", async () => {
     const phone = await createScriptedClient()
     phone.server.sendEvent(PRIORITY_START)
@@ -160,6 +171,25 @@ describe("playback", () => {
 })
 
 describe("capture", () => {
+  it("receives the default settings before the engine starts", async () => {
+    const adapters = createFakeAdapters()
+    const setCaptureSettings = vi.spyOn(
+      adapters.audioEngine,
+      "setCaptureSettings",
+    )
+    const start = vi.spyOn(adapters.audioEngine, "start")
+
+    await createScriptedClient({ adapters })
+
+    expect(setCaptureSettings).toHaveBeenCalledBefore(start)
+    expect(setCaptureSettings).toHaveBeenCalledWith({
+      micGainDb: 0,
+      noiseGateDb: -60,
+      sidetoneGain: 0,
+      transmitContinuously: false,
+    })
+  })
+
   it("receives the microphone settings", async () => {
     const { adapters } = await createClientWithSettings({
       micGainDb: 6,

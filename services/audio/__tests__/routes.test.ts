@@ -75,6 +75,15 @@ it("keeps a held key open when a headset is connected", async () => {
   expect(getTargets(phone)).toEqual(["cameras"])
 })
 
+it("shows no route after the user has left comms", async () => {
+  const phone = await createScriptedClient()
+  await connectHeadset(phone, "wired")
+
+  phone.client.connection.leaveComms()
+
+  expect(getActiveRoute(phone)).toBeNull()
+})
+
 it("repeats a request that the system has not confirmed", async () => {
   const phone = await createScriptedClient()
   phone.adapters.audioEngine.confirmsRoutes = false

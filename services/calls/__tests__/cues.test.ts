@@ -35,6 +35,15 @@ describe("tally", () => {
     )
   })
 
+  it("is announced once, whatever else changes afterwards", async () => {
+    const { adapters, server } = await createScriptedClient()
+    server.updateMember(OWN_MEMBER_ID, { tally: "program" })
+
+    server.updateMember("camera1", { online: false })
+
+    expect(adapters.vibration.playedPatterns).toHaveLength(1)
+  })
+
   it("does not announce another member's change", async () => {
     const { adapters, server } = await createScriptedClient()
 
@@ -55,6 +64,15 @@ describe("tally", () => {
       expect(getOwnTally(phone)).toBe("unknown")
     },
   )
+
+  it("becomes unknown, with an alert, when the mixer's link is down", async () => {
+    const phone = await createScriptedClient()
+
+    phone.server.updateMember(OWN_MEMBER_ID, { tally: "unknown" })
+
+    expect(getOwnTally(phone)).toBe("unknown")
+    expect(phone.adapters.vibration.playedPatterns).toHaveLength(1)
+  })
 
   it("is never read from the cache", async () => {
     const members = [
@@ -99,6 +117,18 @@ describe("a count-in", () => {
     expect(getCountInSeconds(phone)).toBe(0)
   })
 
+  it("beeps at its start, in each of the last five seconds and longer at zero", async () => {
+    const phone = await createScriptedClient()
+    receiveCountIn(phone, 10)
+
+    phone.server.advanceTime(11_000)
+
+    const durationsMs = phone.adapters.audioEngine.playedTones.map(
+      ([tone]) => tone?.durationMs,
+    )
+    expect(durationsMs).toEqual([90, 60, 60, 60, 60, 60, 400])
+  })
+
   it("continues while reconnecting", async () => {
     const phone = await createScriptedClient()
     receiveCountIn(phone, 10)
@@ -131,6 +161,22 @@ it("flashes a signalled line for five seconds, with one alert", async () => {
   server.advanceTime(1)
 
   expect(client.stores.calls.getState().callSignals.has("floor")).toBe(false)
+  expect(adapters.vibration.playedPatterns).toHaveLength(1)
+})
+
+it("alerts the callee of a private call", async () => {
+  const { adapters, server } = await createScriptedClient()
+
+  server.updateMember("director", { talkingOn: [`private:${OWN_MEMBER_ID}`] })
+
+  expect(adapters.vibration.playedPatterns).toHaveLength(1)
+})
+
+it("alerts a member whom the operator removes", async () => {
+  const { adapters, server } = await createScriptedClient()
+
+  server.sendMessage({ type: "removed" })
+
   expect(adapters.vibration.playedPatterns).toHaveLength(1)
 })
 

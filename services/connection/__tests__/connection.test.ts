@@ -89,6 +89,47 @@ describe("reconnection", () => {
     expect(getStatus(phone)).toBe("connected")
   })
 
+  it("opens one socket when the network returns during the backoff", async () => {
+    const phone = await createScriptedClient()
+    phone.adapters.networkMonitor.setConnected(false)
+
+    phone.adapters.networkMonitor.setConnected(true)
+    expect(getSocketCount(phone)).toBe(2)
+    phone.adapters.timers.advanceTime(1000)
+
+    expect(getSocketCount(phone)).toBe(2)
+  })
+
+  it("is not undone by the timeout of an attempt that began without a network", async () => {
+    const phone = await createScriptedClient()
+    phone.adapters.networkMonitor.setConnected(false)
+    phone.adapters.timers.advanceTime(1000)
+    phone.adapters.networkMonitor.setConnected(true)
+    phone.server.acceptConnection()
+
+    phone.server.advanceTime(10_000)
+
+    expect(getStatus(phone)).toBe("connected")
+  })
+
+  it("stops when the user leaves comms during the backoff", async () => {
+    const phone = await createScriptedClient()
+    phone.server.closeConnection()
+
+    phone.client.connection.leaveComms()
+    phone.adapters.timers.advanceTime(60_000)
+
+    expect(getSocketCount(phone)).toBe(1)
+  })
+
+  it("keeps the socket when a connected user rejoins", async () => {
+    const phone = await createScriptedClient()
+
+    phone.client.connection.rejoinComms()
+
+    expect(getSocketCount(phone)).toBe(1)
+  })
+
   it("ignores events from a socket that has been replaced", async () => {
     const phone = await createScriptedClient()
     const replacedSocket = phone.server.getSocket()
@@ -172,6 +213,16 @@ describe("messages", () => {
     server.closeConnection()
 
     expect(client.stores.connection.getState().roundTripMs).toBeNull()
+  })
+
+  it("shows the server's refusal", async () => {
+    const { client, server } = await createScriptedClient()
+
+    server.sendMessage({ type: "error", code: "forbidden", message: "" })
+
+    expect(client.stores.connection.getState().lastRefusal?.code).toBe(
+      "forbidden",
+    )
   })
 
   it("does not queue a command that is given offline", async () => {

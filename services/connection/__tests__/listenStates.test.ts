@@ -41,3 +41,14 @@ it("sends LISTEN off again when the right to listen returns", async () => {
 
   expect(getSentMessages(phone)).toEqual([FLOOR_OFF, FLOOR_OFF])
 })
+
+it("sends LISTEN on after it was off", async () => {
+  const phone = await createClientWithFloorOff()
+
+  phone.client.settings.updateLine("floor", { listenOn: true })
+
+  expect(getSentMessages(phone)).toEqual([
+    FLOOR_OFF,
+    { ...FLOOR_OFF, listenOn: true },
+  ])
+})

@@ -1,6 +1,10 @@
 import { CLOSE_CODE } from "@oncans/protocol"
 import { describe, expect, it } from "vitest"
-import { PRODUCTION, SERVER_URL } from "@/dev/fakes/sampleProduction"
+import {
+  OWN_MEMBER_ID,
+  PRODUCTION,
+  SERVER_URL,
+} from "@/dev/fakes/sampleProduction"
 import {
   createScriptedClient,
   SAMPLE_JOIN_FORM,
@@ -40,6 +44,17 @@ describe("switching production", () => {
       token: "login-token",
     })
     expect(getLineNames(phone)).toEqual([])
+  })
+
+  it("forgets the Reply key's caller", async () => {
+    const phone = await createScriptedClient()
+    phone.server.updateMember("director", {
+      talkingOn: [`private:${OWN_MEMBER_ID}`],
+    })
+
+    await switchProduction(phone, "news")
+
+    expect(phone.client.stores.calls.getState().lastPrivateCallerId).toBeNull()
   })
 
   it("keeps each production's settings", async () => {
@@ -86,7 +101,6 @@ describe("data deletion", () => {
     })
 
     await client.account.deleteData()
-    adapters.timers.advanceTime(60_000)
 
     expect(adapters.tokenStorage.value).toBeNull()
     expect(adapters.settingsStorage.getAllKeys()).toEqual([])
@@ -109,6 +123,16 @@ describe("data deletion", () => {
       expect(getMicGainDb(await restartApp(phone))).toBe(9)
     },
   )
+
+  it("cancels a pending write of the cache", async () => {
+    const { client, adapters, server } = await createScriptedClient()
+    server.updateMember("camera1", { displayName: "Jib" })
+
+    await client.account.deleteData()
+    adapters.timers.advanceTime(60_000)
+
+    expect(adapters.settingsStorage.getAllKeys()).toEqual([])
+  })
 
   it("is repeated with a new token after a 401", async () => {
     const phone = await createScriptedClient()

@@ -82,6 +82,44 @@ it("warns about public http before any request", async () => {
   expect(adapters.http.requests).toEqual([])
 })
 
+it("sends nothing over public http when the user declines", async () => {
+  const phone = await startScriptedClient()
+
+  await openOtherInvite(
+    phone,
+    false,
+    createInviteLink("http://comms.example.tv", "code"),
+  )
+
+  expect(phone.adapters.http.requests).toEqual([])
+  expect(phone.client.stores.join.getState().confirmation).toBeNull()
+})
+
+it("redeems a link that arrives while a question about another is open", async () => {
+  const phone = await startScriptedClient()
+  phone.adapters.links.openUrl(
+    createInviteLink("http://comms.example.tv", "code"),
+  )
+  await flushPromises()
+
+  phone.adapters.links.openUrl(INVITE_LINK)
+  await flushPromises()
+
+  expect(getSession(phone)?.serverUrl).toBe(SERVER_URL)
+})
+
+it("does not use up an invite on a server with another protocol version", async () => {
+  const phone = await startScriptedClient()
+  phone.adapters.http.setResponse("GET /health", {
+    status: 200,
+    body: { protocolVersion: 2, database: "up" },
+  })
+
+  await phone.client.join.openInvite(INVITE_LINK)
+
+  expect(getRequests(phone, REDEEM_ROUTE)).toEqual([])
+})
+
 it("waits for a local server while the system asks for local network access", async () => {
   const phone = await startScriptedClient()
   phone.adapters.http.setResponse("GET /health", "networkError")

@@ -14,6 +14,7 @@ import {
   getRequests,
   getSession,
   getStatus,
+  restartApp,
 } from "../../__tests__/support/actions"
 
 const MATCH = { ...PRODUCTION, serverUrl: SERVER_URL, role: "crew" } as const
@@ -149,6 +150,27 @@ it("prefers Wi-Fi from the first request to a local server until sign-out", asyn
   await flushPromises()
 
   expect(phone.adapters.networkMonitor.isWifiPreferred).toBe(false)
+})
+
+it("prefers Wi-Fi for a restored sign-in on a local server", async () => {
+  const phone = await startScriptedClient()
+  await phone.client.join.signIn({
+    ...SAMPLE_JOIN_FORM,
+    serverAddress: "comms.local",
+  })
+
+  const { adapters } = await restartApp(phone)
+
+  expect(adapters.networkMonitor.isWifiPreferred).toBe(true)
+})
+
+it("stores the role that the server's configuration gives", async () => {
+  const phone = await createScriptedClient({ role: "director" })
+
+  phone.server.updateConfig({ role: "crew" })
+  await flushPromises()
+
+  expect(getSession(await restartApp(phone)).role).toBe("crew")
 })
 
 it("joins with a warning when the sign-in cannot be stored", async () => {

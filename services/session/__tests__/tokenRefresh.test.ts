@@ -98,3 +98,13 @@ it("stays signed out when a refresh succeeds after sign-out", async () => {
   expect(getSession(phone)).toBeNull()
   expect(phone.adapters.tokenStorage.value).toBeNull()
 })
+
+it("stays off comms when a refresh succeeds after the user has left", async () => {
+  const phone = await createScriptedClient()
+  phone.server.closeConnection(CLOSE_CODE.invalidToken)
+
+  phone.client.connection.leaveComms()
+  await flushPromises()
+
+  expect(phone.adapters.socketFactory.sockets).toHaveLength(1)
+})

@@ -1,10 +1,12 @@
 import { describe, expect, it } from "vitest"
 import { createScriptedClient } from "@/dev/fakes/scriptedClient"
 import {
+  clickHeadsetButton,
   createClientWithSettings,
   doubleTapKey,
   getTargets,
   pressVolumeKey,
+  releaseVolumeKey,
 } from "../../__tests__/support/actions"
 
 async function createTransmittingClient() {
@@ -22,7 +24,7 @@ describe("the key test", () => {
     phone.client.controls.startKeyTest()
 
     pressVolumeKey(phone)
-    phone.adapters.audioEngine.emitEvent({ type: "headsetButton" })
+    clickHeadsetButton(phone)
 
     expect(phone.client.stores.controls.getState().keyTest).toEqual({
       isVolumeKeyDown: true,
@@ -36,9 +38,32 @@ describe("the key test", () => {
     phone.client.controls.startKeyTest()
 
     pressVolumeKey(phone)
-    phone.adapters.audioEngine.emitEvent({ type: "headsetButton" })
+    clickHeadsetButton(phone)
 
     expect(phone.adapters.audioEngine.isTransmitting()).toBe(false)
+  })
+
+  it("counts each press of a volume key but no auto-repeat", async () => {
+    const phone = await createScriptedClient()
+    phone.client.controls.startKeyTest()
+
+    pressVolumeKey(phone)
+    pressVolumeKey(phone)
+    releaseVolumeKey(phone)
+    pressVolumeKey(phone)
+
+    const { keyTest } = phone.client.stores.controls.getState()
+    expect(keyTest?.volumeKeyPressCount).toBe(2)
+  })
+
+  it("lets the headset button end talk that a touch has started", async () => {
+    const phone = await createClientWithSettings({ hardwarePtt: true })
+    phone.client.controls.startKeyTest()
+    doubleTapKey(phone, "cameras")
+
+    clickHeadsetButton(phone)
+
+    expect(getTargets(phone)).toEqual([])
   })
 
   it("returns the keys to talk after a minute", async () => {
@@ -80,4 +105,13 @@ describe("the microphone check", () => {
       phone.client.stores.controls.getState().isMicrophoneCheckActive,
     ).toBe(false)
   })
+})
+
+it("turns the touch lock off when the session ends", async () => {
+  const { client, server } = await createScriptedClient()
+  client.controls.setTouchLocked(true)
+
+  server.sendMessage({ type: "removed" })
+
+  expect(client.stores.controls.getState().isTouchLocked).toBe(false)
 })

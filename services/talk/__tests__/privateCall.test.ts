@@ -139,6 +139,16 @@ describe("the Reply key", () => {
     expect(getTargets(phone)).toEqual([])
   })
 
+  it("ignores a press while the touch lock is on", async () => {
+    const phone = await createScriptedClient()
+    receivePrivateCall(phone, "director")
+    phone.client.controls.setTouchLocked(true)
+
+    phone.client.talk.pressReply()
+
+    expect(getTargets(phone)).toEqual([])
+  })
+
   it("forgets a caller who is deleted", async () => {
     const phone = await createScriptedClient()
     receivePrivateCall(phone, "director")

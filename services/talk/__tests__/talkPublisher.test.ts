@@ -1,3 +1,4 @@
+import { PRIORITY_TARGET } from "@oncans/protocol"
 import { expect, it, vi } from "vitest"
 import { OWN_MEMBER_ID } from "@/dev/fakes/sampleProduction"
 import { createScriptedClient } from "@/dev/fakes/scriptedClient"
@@ -94,4 +95,16 @@ it("sends idle at once when a phone call stops the engine", async () => {
   phone.adapters.audioEngine.emitEvent({ type: "interruptionBegan" })
 
   expect(getSentMessages(phone)).toEqual([HOLDING, IDLE])
+})
+
+it("sends no end of a priority call that the server would refuse", async () => {
+  const phone = await createScriptedClient({ role: "director" })
+  phone.client.talk.pressKey(PRIORITY_TARGET)
+
+  phone.server.updateConfig({ role: "crew" })
+  await flushPromises()
+
+  expect(getSentMessages(phone)).toMatchObject([
+    { event: { type: "priorityStart" } },
+  ])
 })
