@@ -9,7 +9,9 @@ import { getIdempotencyKey } from "../storage/idempotencyKey"
 import { type Api, type ApiFailure, REQUEST_TIMEOUT_MS } from "./api"
 import { selectNetwork } from "./networkSelection"
 
-const PROBE_INTERVAL_MS = 1000
+const POLL_INTERVAL_MS = 1000
+const PROMPT_DISPLAY_TIMEOUT_MS = 3000
+const PROMPT_ANSWER_TIMEOUT_MS = 60_000
 
 export interface Login extends LoginResponse {
   serverUrl: string
@@ -53,33 +55,37 @@ export function createJoinRequests(
   context: ClientContext,
   api: Api,
 ): JoinRequests {
-  const { timers } = context.adapters
+  const { timers, foregroundMonitor } = context.adapters
 
-  /** No secret is sent, and no invite is used up, until a compatible server has answered. */
-  async function probeServer(serverUrl: string): Promise<JoinError | null> {
-    await selectNetwork(context, serverUrl)
+  async function checkHealth(serverUrl: string): Promise<JoinError | null> {
     const health = await api.fetchHealth(serverUrl)
     return health.isOk
       ? getVersionMismatch(health.body.protocolVersion)
       : getJoinError(health.failure)
   }
 
-  /** On iOS, requests fail until the user has answered the local network prompt. */
-  async function probeLocalServer(
-    serverUrl: string,
-  ): Promise<JoinError | null> {
-    const deadlineMs = timers.getMonotonicMs() + REQUEST_TIMEOUT_MS
-    let error = await probeServer(serverUrl)
-    while (
-      error === "serverUnreachable" &&
-      timers.getMonotonicMs() < deadlineMs
-    ) {
+  /** On iOS, requests fail while the local network prompt keeps the app from the foreground. */
+  async function pollLocalHealth(serverUrl: string): Promise<JoinError | null> {
+    const startMs = timers.getMonotonicMs()
+    for (;;) {
+      const timeoutMs = foregroundMonitor.isForeground()
+        ? PROMPT_DISPLAY_TIMEOUT_MS
+        : PROMPT_ANSWER_TIMEOUT_MS
+      const error = await checkHealth(serverUrl)
+      const elapsedMs = timers.getMonotonicMs() - startMs
+      if (error !== "serverUnreachable" || elapsedMs >= timeoutMs) return error
       await new Promise<void>((resolve) =>
-        timers.startTimer(resolve, PROBE_INTERVAL_MS),
+        timers.startTimer(resolve, POLL_INTERVAL_MS),
       )
-      error = await probeServer(serverUrl)
     }
-    return error
+  }
+
+  /** No secret is sent, and no invite is used up, until a compatible server has answered. */
+  async function probeServer(serverUrl: string): Promise<JoinError | null> {
+    await selectNetwork(context, serverUrl)
+    return isLocalServer(serverUrl)
+      ? pollLocalHealth(serverUrl)
+      : checkHealth(serverUrl)
   }
 
   return {
@@ -98,9 +104,7 @@ export function createJoinRequests(
     },
 
     async redeemInvite({ serverUrl, code }) {
-      const error = isLocalServer(serverUrl)
-        ? await probeLocalServer(serverUrl)
-        : await probeServer(serverUrl)
+      const error = await probeServer(serverUrl)
       if (error) return { error }
 
       const result = await api.redeemInvite(
