@@ -85,7 +85,10 @@ export async function exportPreview(): Promise<void> {
 export async function exportPhoneBundles(
   outputDirectory: string,
 ): Promise<void> {
-  await runCommand`expo export --platform android --platform ios --source-maps --output-dir ${outputDirectory}`
+  // The Hermes compiler has no build for Linux on Arm.
+  const isArmLinux = process.platform === "linux" && process.arch === "arm64"
+  const bytecodeArguments = isArmLinux ? ["--no-bytecode"] : []
+  await runCommand`expo export --platform android --platform ios --source-maps ${bytecodeArguments} --output-dir ${outputDirectory}`
 }
 
 export async function buildConsole(): Promise<void> {

@@ -21,7 +21,7 @@ async function listBundledFiles(platform) {
     platform,
   )
   const sourceMapName = (await readdir(bundleDirectory)).find((name) =>
-    name.endsWith(".hbc.map"),
+    name.endsWith(".map"),
   )
   const sourceMap = await readFile(
     path.join(bundleDirectory, String(sourceMapName)),
