@@ -33,13 +33,14 @@ export function getRealTimeMs(): number {
   return Number(process.hrtime.bigint()) / 1e6
 }
 
-/** Runs the audio callbacks and the send loop on native threads, as a phone does. */
-export function createRealTimeAudio(
-  callbackSampleCount = FRAME_SAMPLE_COUNT,
-): RealTimeAudio {
+/**
+ * Runs the audio callbacks and the send loop on native threads, as a phone does.
+ * A callback runs at each multiple of 10 ms after `startMs`.
+ */
+export function createRealTimeAudio(startMs = getRealTimeMs()): RealTimeAudio {
   const { NativeCore, NativeDevice, NativeSender } = loadNativeBinding()
   const core = new NativeCore({ isClockSimulated: false })
-  const device = new NativeDevice(core, callbackSampleCount, getRealTimeMs())
+  const device = new NativeDevice(core, FRAME_SAMPLE_COUNT, startMs)
   const audioEngine = new HeadlessEngine(core, device)
   const socketFactory = createCoreSocketFactory(core)
 

@@ -10,7 +10,7 @@ import { BINDING_BUILD_DIRECTORY } from "./directories"
 import type { Signal } from "./signals"
 
 /** `IntercomStatistics` in intercom_core.h defines the fields. */
-export interface AudioStatistics {
+interface AudioStatistics {
   sentFrameCount: number
   unsentFrameCount: number
   playedFrameCount: number
@@ -22,8 +22,6 @@ export interface AudioStatistics {
 
 /** The audio core. intercom_core.h documents each method. */
 export interface NativeCore {
-  capture(samples: Float32Array): void
-  render(samples: Float32Array): void
   takeFrame(): Uint8Array | null
   getFlushedRevision(): number
   setSocketOpen(isOpen: boolean): void

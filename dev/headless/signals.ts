@@ -22,21 +22,6 @@ export function createTone(
   )
 }
 
-export function sliceSignal(
-  signal: Signal,
-  startMs: number,
-  endMs: number,
-): Signal {
-  const startIndex = Math.round((startMs - signal.startMs) * SAMPLES_PER_MS)
-  const endIndex = Math.round((endMs - signal.startMs) * SAMPLES_PER_MS)
-  if (startIndex < 0 || endIndex > signal.samples.length) {
-    throw new RangeError(
-      `${startMs}–${endMs} ms must lie within the signal's ${signal.startMs}–${getTimeMs(signal, signal.samples.length)} ms`,
-    )
-  }
-  return { startMs, samples: signal.samples.subarray(startIndex, endIndex) }
-}
-
 /** The level of one frequency. A Hann window keeps other tones out of the result. */
 export function measureToneDb(
   { samples }: Signal,

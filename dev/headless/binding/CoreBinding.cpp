@@ -30,8 +30,6 @@ std::vector<const char*> getPointers(const std::vector<std::string>& strings) {
 Napi::Function CoreBinding::defineClass(Napi::Env env) {
   return DefineClass(env, "NativeCore",
                      {
-                         InstanceMethod("capture", &CoreBinding::capture),
-                         InstanceMethod("render", &CoreBinding::render),
                          InstanceMethod("takeFrame", &CoreBinding::takeFrame),
                          InstanceMethod("getFlushedRevision", &CoreBinding::getFlushedRevision),
                          InstanceMethod("setSocketOpen", &CoreBinding::setSocketOpen),
@@ -55,16 +53,6 @@ CoreBinding::CoreBinding(const Napi::CallbackInfo& info)
     : ObjectWrap(info),
       core_(std::make_shared<ClockedCore>(
           info[0].As<Napi::Object>().Get("isClockSimulated").As<Napi::Boolean>())) {}
-
-void CoreBinding::capture(const Napi::CallbackInfo& info) {
-  const auto samples = info[0].As<Napi::Float32Array>();
-  intercom_capture(core_->getHandle(), samples.Data(), samples.ElementLength());
-}
-
-void CoreBinding::render(const Napi::CallbackInfo& info) {
-  auto samples = info[0].As<Napi::Float32Array>();
-  intercom_render(core_->getHandle(), samples.Data(), samples.ElementLength());
-}
 
 Napi::Value CoreBinding::takeFrame(const Napi::CallbackInfo& info) {
   std::array<uint8_t, INTERCOM_MAX_FRAME_BYTES> frame{};

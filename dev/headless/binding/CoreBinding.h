@@ -6,7 +6,7 @@
 
 #include "ClockedCore.h"
 
-// `NativeCore` in nativeBinding.ts: one method for each function of intercom_core.h.
+// `NativeCore` in nativeBinding.ts: the functions of intercom_core.h that JavaScript calls.
 class CoreBinding : public Napi::ObjectWrap<CoreBinding> {
  public:
   static Napi::Function defineClass(Napi::Env env);
@@ -15,8 +15,6 @@ class CoreBinding : public Napi::ObjectWrap<CoreBinding> {
   explicit CoreBinding(const Napi::CallbackInfo& info);
 
  private:
-  void capture(const Napi::CallbackInfo& info);
-  void render(const Napi::CallbackInfo& info);
   Napi::Value takeFrame(const Napi::CallbackInfo& info);
   Napi::Value getFlushedRevision(const Napi::CallbackInfo& info);
   void setSocketOpen(const Napi::CallbackInfo& info);
