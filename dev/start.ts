@@ -1,5 +1,4 @@
 import { exitWithError, StartupError } from "@oncans/server/startupError"
-import dotenv from "dotenv"
 import getPort from "get-port"
 import { networkInterfaces } from "node:os"
 import { parseArgs } from "node:util"
@@ -7,6 +6,7 @@ import { compilePreview, runPhoneMetro, runPreviewMetro } from "./bundlers"
 import { startFakeDemoServer, startRealDemoServer } from "./demo/demoServer"
 import { formatInstructions, formatInviteQrCode } from "./demo/instructions"
 import { runSimulatedShow } from "./demo/simulatedShow"
+import { getEnvironmentValue } from "./environment"
 
 // A port that is in use is replaced by a free one.
 const DEFAULT_SERVER_PORT = 8080
@@ -25,15 +25,13 @@ function getLanAddress(): string {
 }
 
 async function runDevelopmentServers(): Promise<void> {
-  dotenv.config({ quiet: true })
-  const { DATABASE_URL, PORT } = process.env
   const { lan: isLanEnabled } = parseArgs({
     options: { lan: { type: "boolean", default: false } },
   }).values
 
   const lanAddress = isLanEnabled ? getLanAddress() : null
   const serverPort = await getPort({
-    port: Number(PORT) || DEFAULT_SERVER_PORT,
+    port: Number(getEnvironmentValue("PORT")) || DEFAULT_SERVER_PORT,
   })
   const metroPort = await getPort({ port: PHONE_METRO_PORT })
   const previewPort = await getPort({ port: PREVIEW_PORT })
@@ -43,7 +41,7 @@ async function runDevelopmentServers(): Promise<void> {
     previewUrl: `http://localhost:${previewPort}`,
   }
 
-  const startDemoServer = DATABASE_URL
+  const startDemoServer = getEnvironmentValue("DATABASE_URL")
     ? startRealDemoServer
     : startFakeDemoServer
   const server = await startDemoServer({

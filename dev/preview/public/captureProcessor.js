@@ -1,5 +1,3 @@
-/* global AudioWorkletProcessor, registerProcessor */
-
 /** Posts the input to the main thread in blocks of `frameSampleCount` samples. */
 class CaptureProcessor extends AudioWorkletProcessor {
   samples = []
