@@ -7,6 +7,7 @@ import {
 } from "@/dev/fakes/sampleProduction"
 import {
   beginHold,
+  beginTouch,
   cancelHold,
   changeState,
   doubleTapKey,
@@ -132,6 +133,14 @@ describe("TALK", () => {
     await changeState("talk-cameras", State.UNDETERMINED, State.ACTIVE)
 
     expect(engine.talkTargets).toEqual(["cameras"])
+  })
+
+  it("does not talk on a BEGAN state alone", async () => {
+    const { engine } = await renderTab("Panel")
+
+    await beginTouch("talk-cameras")
+
+    expect(engine.talkTargets).toEqual([])
   })
 
   it.each([

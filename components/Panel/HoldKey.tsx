@@ -48,8 +48,7 @@ export function HoldKey({
     .minDuration(0)
     .maxDistance(MAX_DRIFT_DISTANCE)
     .shouldCancelWhenOutside(false)
-    .onBegin(() => onPress())
-    // iOS can activate a long press without beginning it. A repeated press is ignored.
+    // Not onBegin: iOS can skip the BEGAN state, and also maps a reset recognizer to it.
     .onStart(() => onPress())
     .onFinalize((_event, isReleased) => (isReleased ? onRelease() : onCancel()))
 
