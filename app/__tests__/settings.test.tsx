@@ -142,11 +142,14 @@ describe("display", () => {
   })
 })
 
-it("shows the licence text of an open-source notice", async () => {
+it.each([
+  ["libopus", /Xiph\.Org.*Redistribution and use/],
+  ["Oboe", /Android Open Source Project.*Apache License/],
+])("shows the copyright and licence text of %s", async (name, expectedText) => {
   await renderTab("Settings")
   await pressButton("Open-source notices")
 
-  await pressButton("libopus")
+  await pressButton(name)
 
-  expect(screen.getByText(/Xiph\.Org/)).toBeVisible()
+  expect(screen.getByText(expectedText)).toBeVisible()
 })

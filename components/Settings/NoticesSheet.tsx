@@ -10,8 +10,10 @@ import { Sheet } from "../Controls/Sheet"
 function NoticeRow({
   name,
   license,
-  text,
-}: (typeof notices)[number]): ReactNode {
+  copyrightHolder,
+  textIndex,
+}: (typeof notices.libraries)[number]): ReactNode {
+  const { t } = useTranslation()
   const [isExpanded, setIsExpanded] = useState(false)
   return (
     <>
@@ -27,7 +29,9 @@ function NoticeRow({
       </ButtonRow>
       {isExpanded && (
         <AppText variant="caption" color="onSurfaceVariant">
-          {text}
+          {copyrightHolder !== undefined &&
+            `${t("settings.about.copyright", { holder: copyrightHolder })}\n\n`}
+          {notices.texts[textIndex]}
         </AppText>
       )}
     </>
@@ -39,8 +43,8 @@ export function NoticesSheet({ onClose }: { onClose: () => void }): ReactNode {
   return (
     <Sheet title={t("settings.about.notices")} onDismiss={onClose}>
       <View>
-        {notices.map((notice) => (
-          <NoticeRow key={notice.name} {...notice} />
+        {notices.libraries.map((library) => (
+          <NoticeRow key={library.name} {...library} />
         ))}
       </View>
     </Sheet>
