@@ -4,6 +4,10 @@ import { useTranslation } from "react-i18next"
 import { Pressable, StyleSheet, View } from "react-native"
 import { FixedText } from "@/components/Controls/AppText"
 import { Icon, type IconName } from "@/components/Controls/Icon"
+import {
+  type PanelAlert,
+  usePanelAlert,
+} from "@/components/Status/usePanelAlert"
 import { useScreenLayout } from "@/components/useScreenLayout"
 import { CORNER, PRESSED_OPACITY, SPACE, useAppTheme } from "@/utils/theme"
 
@@ -18,25 +22,35 @@ export type TabParams = Record<(typeof TABS)[number]["name"], undefined>
 interface TabProps {
   label: string
   icon: IconName
+  /** Replaces `icon`. */
+  alert: PanelAlert | null
   isSelected: boolean
   onPress: () => void
 }
 
-function Tab({ label, icon, isSelected, onPress }: TabProps): ReactNode {
+function Tab({ label, icon, alert, isSelected, onPress }: TabProps): ReactNode {
   const { colors } = useAppTheme()
   const color = isSelected ? "onSurface" : "onSurfaceVariant"
-  const backgroundColor = isSelected
-    ? colors.surfaceContainerHigh
-    : colors.surfaceContainer
+  const indicator: Omit<PanelAlert, "text"> = alert ?? {
+    icon,
+    background: isSelected ? "surfaceContainerHigh" : "surfaceContainer",
+    foreground: color,
+  }
   return (
     <Pressable
       role="tab"
       aria-selected={isSelected}
+      aria-valuetext={alert?.text}
       onPress={onPress}
       style={({ pressed }) => [styles.tab, pressed && styles.pressed]}
     >
-      <View style={[styles.indicator, { backgroundColor }]}>
-        <Icon name={icon} color={color} />
+      <View
+        style={[
+          styles.indicator,
+          { backgroundColor: colors[indicator.background] },
+        ]}
+      >
+        <Icon name={indicator.icon} color={indicator.foreground} />
       </View>
       <FixedText variant="small" color={color}>
         {label}
@@ -54,6 +68,7 @@ export function TabBar({
   const { t } = useTranslation()
   const { colors } = useAppTheme()
   const { isLandscape } = useScreenLayout()
+  const panelAlert = usePanelAlert()
 
   return (
     <View
@@ -70,6 +85,7 @@ export function TabBar({
           key={name}
           label={t(`tabs.${name}`)}
           icon={icon}
+          alert={name === "panel" ? panelAlert : null}
           isSelected={state.routes[state.index]?.name === name}
           onPress={() => navigation.navigate(name)}
         />

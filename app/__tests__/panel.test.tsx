@@ -3,6 +3,12 @@ import { createLine } from "@/dev/fakes/sampleProduction"
 import { beginHold, doubleTapKey, tapKey } from "./support/gestures"
 import { pressButton, renderTab, runAction } from "./support/renderApp"
 
+const CALL_SIGNAL_MESSAGE = {
+  type: "callSignal",
+  lineId: "floor",
+  fromId: "director",
+} as const
+
 describe("tile", () => {
   it("acceptance check 3: names the member who is talking", async () => {
     const { server } = await renderTab("Panel")
@@ -64,13 +70,7 @@ describe("tile", () => {
   it("names the sender of a call signal", async () => {
     const { server } = await renderTab("Panel")
 
-    await runAction(() =>
-      server.sendMessage({
-        type: "callSignal",
-        lineId: "floor",
-        fromId: "director",
-      }),
-    )
+    await runAction(() => server.sendMessage(CALL_SIGNAL_MESSAGE))
 
     expect(screen.getByTestId("tile-floor")).toHaveTextContent(/Call: Director/)
   })
@@ -121,6 +121,28 @@ describe("pages", () => {
     await pressButton("Page 2")
 
     expect(engine.talkTargets).toEqual([])
+  })
+})
+
+describe("tab", () => {
+  it("marks a latched key", async () => {
+    await renderTab("Panel")
+
+    await doubleTapKey("talk-cameras")
+
+    expect(screen.getByRole("tab", { name: "Panel" })).toHaveAccessibilityValue(
+      { text: "Your microphone is open" },
+    )
+  })
+
+  it("marks a call signal that arrives on another tab", async () => {
+    const { server } = await renderTab("Settings")
+
+    await runAction(() => server.sendMessage(CALL_SIGNAL_MESSAGE))
+
+    expect(screen.getByRole("tab", { name: "Panel" })).toHaveAccessibilityValue(
+      { text: "A line is calling" },
+    )
   })
 })
 

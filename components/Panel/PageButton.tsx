@@ -13,21 +13,7 @@ import {
 import { useClientState } from "../clientContext"
 import { FixedText } from "../Controls/AppText"
 import { Icon } from "../Controls/Icon"
-
-const ACTIVITY_STYLES = {
-  talking: { icon: "microphone", background: "talk", foreground: "onTalk" },
-  called: { icon: "bell-ring", background: "primary", foreground: "onPrimary" },
-  live: {
-    icon: "waveform",
-    background: "listenContainer",
-    foreground: "listen",
-  },
-  quiet: {
-    icon: null,
-    background: "surfaceContainer",
-    foreground: "onSurface",
-  },
-} as const
+import { ACTIVITY_STYLES } from "./activityStyles"
 
 function usePageActivity(lines: readonly Line[]): keyof typeof ACTIVITY_STYLES {
   const isTalking = useClientState("talk", (state) =>
@@ -100,6 +86,7 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     alignItems: "center",
     justifyContent: "center",
+    gap: 2,
     borderWidth: OUTLINE_WIDTH,
     borderRadius: CORNER.md,
   },
