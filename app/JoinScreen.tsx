@@ -13,12 +13,14 @@ import { InviteCard } from "@/components/Join/InviteCard"
 import { JoinErrorMessage } from "@/components/Join/JoinErrorMessage"
 import { JoinHeading } from "@/components/Join/JoinHeading"
 import { SignInForm } from "@/components/Join/SignInForm"
+import { useScreenLayout } from "@/components/useScreenLayout"
 import { SPACE } from "@/utils/theme"
 
-const MAX_FORM_WIDTH = 420
+const MAX_COLUMN_WIDTH = 420
 
 export function JoinScreen(): ReactNode {
   const { t } = useTranslation()
+  const { isLandscape } = useScreenLayout()
   const activity = useClientState("join", (state) => state.activity)
   const [lastActivity, setLastActivity] = useState(activity)
   if (activity !== "idle" && activity !== lastActivity)
@@ -38,11 +40,21 @@ export function JoinScreen(): ReactNode {
         >
           {isRedeeming && <LoadingState title={t("join.invite.progress")} />}
           {/* The form stays mounted, so that a failed invite loses no typed text. */}
-          <View style={[styles.form, isRedeeming && styles.hidden]}>
-            <JoinHeading />
-            {!isFormError && <JoinErrorMessage />}
-            <SignInForm>{isFormError && <JoinErrorMessage />}</SignInForm>
-            <InviteCard />
+          <View
+            style={[
+              styles.columns,
+              isLandscape && styles.row,
+              isRedeeming && styles.hidden,
+            ]}
+          >
+            <View style={styles.column}>
+              <JoinHeading />
+              {!isFormError && <JoinErrorMessage />}
+            </View>
+            <View style={styles.column}>
+              <SignInForm>{isFormError && <JoinErrorMessage />}</SignInForm>
+              <InviteCard />
+            </View>
           </View>
         </ScrollView>
       </SafeAreaView>
@@ -58,6 +70,17 @@ const styles = StyleSheet.create({
     justifyContent: "center",
     padding: SPACE.xl,
   },
-  form: { width: "100%", maxWidth: MAX_FORM_WIDTH, gap: SPACE.lg },
+  columns: { width: "100%", alignItems: "center", gap: SPACE.lg },
+  row: {
+    flexDirection: "row",
+    alignItems: "flex-start",
+    justifyContent: "center",
+  },
+  column: {
+    width: "100%",
+    maxWidth: MAX_COLUMN_WIDTH,
+    flexShrink: 1,
+    gap: SPACE.lg,
+  },
   hidden: { display: "none" },
 })

@@ -67,7 +67,9 @@ export function PanelScreen(): ReactNode {
       <View
         style={[
           styles.dock,
-          isLandscape ? styles.sideDock : [styles.row, { height: dockHeight }],
+          isLandscape
+            ? { width: SIDE_DOCK_WIDTH * fixedScale }
+            : [styles.row, { height: dockHeight }],
         ]}
       >
         {isLandscape && pager}
@@ -89,5 +91,4 @@ const styles = StyleSheet.create({
   row: { flexDirection: "row" },
   grid: { flex: 1, gap: GRID_GAP },
   dock: { gap: GRID_GAP },
-  sideDock: { width: SIDE_DOCK_WIDTH },
 })

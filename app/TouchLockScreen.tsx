@@ -15,6 +15,7 @@ import { useBanner } from "@/components/Status/useBanner"
 import { useCue } from "@/components/Status/useCue"
 import { useOpenMicrophoneText } from "@/components/Status/useOpenMicrophoneText"
 import { UnlockSlider } from "@/components/TouchLock/UnlockSlider"
+import { useScreenLayout } from "@/components/useScreenLayout"
 import {
   AppThemeContext,
   CONTENT_COLUMN,
@@ -27,6 +28,7 @@ import {
 export function TouchLockScreen(): ReactNode {
   const { t } = useTranslation()
   const { controls } = useClient()
+  const { isLandscape } = useScreenLayout()
   const tally = useOwnTally()
   const cue = useCue()
   const banner = useBanner()
@@ -79,10 +81,14 @@ export function TouchLockScreen(): ReactNode {
               {banner?.hint ?? hardwareLineText}
             </FixedText>
           </View>
-          {openMicrophoneText !== null && (
-            <OpenMicrophoneStrip text={openMicrophoneText} />
-          )}
-          <UnlockSlider onUnlock={() => controls.setTouchLocked(false)} />
+          <View style={[styles.footer, isLandscape && styles.row]}>
+            <View style={isLandscape && styles.sideStrip}>
+              {openMicrophoneText !== null && (
+                <OpenMicrophoneStrip text={openMicrophoneText} />
+              )}
+            </View>
+            <UnlockSlider onUnlock={() => controls.setTouchLocked(false)} />
+          </View>
         </View>
       </SafeAreaView>
     </AppThemeContext>
@@ -105,4 +111,7 @@ const styles = StyleSheet.create({
     gap: SPACE.sm,
   },
   caption: { flexDirection: "row", alignItems: "center", gap: SPACE.xs },
+  footer: { gap: SPACE.md },
+  row: { flexDirection: "row" },
+  sideStrip: { flex: 1, justifyContent: "center" },
 })

@@ -1,7 +1,9 @@
 import { TrueSheet } from "@lodev09/react-native-true-sheet"
 import { type ReactNode, useLayoutEffect, useRef } from "react"
-import { ScrollView, StyleSheet } from "react-native"
+import { ScrollView, StyleSheet, useWindowDimensions } from "react-native"
+import { useSafeAreaInsets } from "react-native-safe-area-context"
 import { CORNER, MAX_CONTENT_WIDTH, SPACE, useAppTheme } from "@/utils/theme"
+import { useScreenLayout } from "../useScreenLayout"
 import { AppText } from "./AppText"
 
 /** Light enough that the tally stays readable behind the sheet. */
@@ -14,12 +16,21 @@ interface SheetProps {
   children: ReactNode
 }
 
+/** Returns the height at which a sheet leaves the tally lamp and the count-in uncovered. */
+function useMaxSheetHeight(): number {
+  const { height } = useWindowDimensions()
+  const { top, bottom } = useSafeAreaInsets()
+  const { topBarHeight } = useScreenLayout()
+  return height - top - bottom - topBarHeight
+}
+
 /**
  * A native bottom sheet that is presented for as long as it is mounted. A flow with
  * several steps changes the content of one sheet, since iOS presents one at a time.
  */
 export function Sheet({ title, onDismiss, children }: SheetProps): ReactNode {
   const { colors } = useAppTheme()
+  const maxHeight = useMaxSheetHeight()
   const sheetRef = useRef<TrueSheet>(null)
   const scrollViewRef = useRef<ScrollView>(null)
   const isDismissedRef = useRef(false)
@@ -47,6 +58,7 @@ export function Sheet({ title, onDismiss, children }: SheetProps): ReactNode {
       dimOpacity={DIM_OPACITY}
       cornerRadius={CORNER.xl}
       maxContentWidth={MAX_CONTENT_WIDTH}
+      maxContentHeight={maxHeight}
       backgroundColor={colors.surfaceContainer}
       accessibilityOptions={{ paneTitle: title }}
       onDidDismiss={handleDidDismiss}

@@ -3,11 +3,12 @@ import { AccessibilityInfo, StyleSheet, View } from "react-native"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
 import Toast, { type ToastConfig } from "react-native-toast-message"
 import { CORNER, MAX_CONTENT_WIDTH, SPACE, useAppTheme } from "@/utils/theme"
+import { useScreenLayout } from "../useScreenLayout"
 import { AppText } from "./AppText"
 
 const TOAST_DURATION_MS = 4000
-/** Clears the tab bar and the open-microphone strip. */
-const BOTTOM_OFFSET = 116
+/** Clears the tab bar and the dock. */
+const BOTTOM_OFFSET = 140
 
 const TOAST_CONFIG: ToastConfig = {
   info: ({ text1 }) => <ToastBody message={text1} />,
@@ -20,13 +21,16 @@ export function showToast(message: string): void {
 
 export function ToastHost(): ReactNode {
   const insets = useSafeAreaInsets()
+  const { fixedScale } = useScreenLayout()
   return (
-    <Toast
-      config={TOAST_CONFIG}
-      position="bottom"
-      bottomOffset={insets.bottom + BOTTOM_OFFSET}
-      visibilityTime={TOAST_DURATION_MS}
-    />
+    <View style={[StyleSheet.absoluteFill, styles.host]}>
+      <Toast
+        config={TOAST_CONFIG}
+        position="bottom"
+        bottomOffset={insets.bottom + BOTTOM_OFFSET * fixedScale}
+        visibilityTime={TOAST_DURATION_MS}
+      />
+    </View>
   )
 }
 
@@ -42,9 +46,9 @@ function ToastBody({ message }: { message?: string }): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  // A toast must not block the key under it.
+  host: { overflow: "hidden", pointerEvents: "none" },
   toast: {
-    // A toast must not block the key under it.
-    pointerEvents: "none",
     maxWidth: MAX_CONTENT_WIDTH,
     marginHorizontal: SPACE.xl,
     paddingHorizontal: SPACE.lg,

@@ -38,7 +38,7 @@ export function CallKey({
   ...keyProps
 }: CallKeyProps): ReactNode {
   const { colors } = useAppTheme()
-  const { isLandscape } = useScreenLayout()
+  const { isLandscape, isShort } = useScreenLayout()
   const { background, outline, foreground } = keyProps.isOpen
     ? OPEN_COLORS
     : idleColors
@@ -53,7 +53,9 @@ export function CallKey({
         { backgroundColor: colors[background], borderColor: colors[outline] },
       ]}
     >
-      <Icon name={keyProps.isOpen ? "microphone" : icon} color={foreground} />
+      {!isShort && (
+        <Icon name={keyProps.isOpen ? "microphone" : icon} color={foreground} />
+      )}
       <View style={styles.text}>
         <FixedText
           variant="key"

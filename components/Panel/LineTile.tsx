@@ -46,6 +46,7 @@ export function LineTile({ line, levels, frame }: LineTileProps): ReactNode {
   const { kind, caption, isTransmitting } = useLineActivity(line)
   const { fixedScale } = useScreenLayout()
   const metrics = getTileMetrics(frame, fixedScale)
+  const nameLineCount = getNameLineCount(frame, fixedScale)
   const activityColors = ACTIVITY_COLORS[kind]
 
   return (
@@ -69,7 +70,9 @@ export function LineTile({ line, levels, frame }: LineTileProps): ReactNode {
         <View accessible style={styles.names}>
           <FixedText
             variant={metrics.nameVariant}
-            numberOfLines={getNameLineCount(frame, fixedScale)}
+            numberOfLines={nameLineCount}
+            // Names often differ in their last word only. Android supports "middle" on one line only.
+            ellipsizeMode={nameLineCount === 1 ? "middle" : "tail"}
           >
             {line.name}
           </FixedText>

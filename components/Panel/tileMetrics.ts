@@ -3,6 +3,8 @@ import type { TileFrame } from "./gridLayout"
 
 const MIN_REGULAR_SIZE = 160
 const MIN_LARGE_SIZE = 250
+/** In a narrower tile, a wrapped name would break inside its words. */
+const MIN_WRAP_WIDTH = 140
 
 const TILE_METRICS = {
   compact: {
@@ -37,10 +39,13 @@ const TILE_METRICS = {
 export type TileMetrics = (typeof TILE_METRICS)[keyof typeof TILE_METRICS]
 
 export function getNameLineCount(
-  { height }: TileFrame,
+  { width, height }: TileFrame,
   textScale: number,
 ): number {
-  return height / textScale >= MIN_REGULAR_SIZE ? 2 : 1
+  const canWrap =
+    width / textScale >= MIN_WRAP_WIDTH &&
+    height / textScale >= MIN_REGULAR_SIZE
+  return canWrap ? 2 : 1
 }
 
 /** Returns the largest type and spacing that leave TALK at least 64 pt high. */

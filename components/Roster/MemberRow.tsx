@@ -72,6 +72,7 @@ export function MemberRow({ member, onOpenMenu }: MemberRowProps): ReactNode {
           <FixedText
             variant={online ? "title" : "body"}
             color={online ? "onSurface" : "onSurfaceVariant"}
+            ellipsizeMode="middle"
           >
             {displayName}
           </FixedText>

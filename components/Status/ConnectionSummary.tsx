@@ -21,7 +21,7 @@ export function ConnectionSummary(): ReactNode {
       >
         {status === "connected" && roundTripMs !== null
           ? t("connection.connectedWithDelay", {
-              milliseconds: Math.ceil(roundTripMs),
+              milliseconds: Math.max(1, Math.ceil(roundTripMs)),
             })
           : t(`connection.${status}`)}
       </FixedText>

@@ -31,6 +31,7 @@ export function CueDisplay({ cue }: { cue: Cue }): ReactNode {
           testID="count-in"
           variant="numeral"
           isTabular
+          allowFontScaling={false}
           color={cue.foreground}
         >
           {cue.secondsRemaining}

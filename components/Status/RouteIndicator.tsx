@@ -5,6 +5,7 @@ import type { AudioRoute } from "@/utils/audioRoute"
 import { useClientState } from "../clientContext"
 import { FixedText } from "../Controls/AppText"
 import { Icon, type IconName } from "../Controls/Icon"
+import { useScreenLayout } from "../useScreenLayout"
 
 export const ROUTE_ICONS: Record<AudioRoute, IconName> = {
   earpiece: "phone-in-talk",
@@ -15,6 +16,7 @@ export const ROUTE_ICONS: Record<AudioRoute, IconName> = {
 
 export function RouteIndicator(): ReactNode {
   const { t } = useTranslation()
+  const { isNarrow } = useScreenLayout()
   const route = useClientState("audio", (state) => state.activeRoute)
   if (route === null) return null
 
@@ -27,9 +29,11 @@ export function RouteIndicator(): ReactNode {
       style={styles.indicator}
     >
       <Icon name={ROUTE_ICONS[route]} color="onSurfaceVariant" />
-      <FixedText variant="small" color="onSurfaceVariant">
-        {routeName}
-      </FixedText>
+      {!isNarrow && (
+        <FixedText variant="small" color="onSurfaceVariant">
+          {routeName}
+        </FixedText>
+      )}
     </View>
   )
 }

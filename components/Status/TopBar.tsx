@@ -12,13 +12,12 @@ import { TallyLamp } from "./TallyLamp"
 import { useBanner } from "./useBanner"
 import { useCue } from "./useCue"
 
-const BAR_HEIGHT = 62
 const SAFE_EDGES = ["top", "left", "right"] as const
 
 /** Has one height in every state, so that nothing below it moves. */
 export function TopBar(): ReactNode {
   const { colors, isDark } = useAppTheme()
-  const { isLandscape, fixedScale } = useScreenLayout()
+  const { isLandscape, topBarHeight } = useScreenLayout()
   const cue = useCue()
   const banner = useBanner()
 
@@ -28,7 +27,7 @@ export function TopBar(): ReactNode {
       style={{ backgroundColor: colors[cue?.background ?? "surfaceContainer"] }}
     >
       {cue && <StatusBar style={isDark ? "dark" : "light"} />}
-      <View style={[styles.bar, { height: BAR_HEIGHT * fixedScale }]}>
+      <View style={[styles.bar, { height: topBarHeight }]}>
         <TallyLamp />
         {cue ? <CueDisplay cue={cue} /> : <ConnectionSummary />}
         {banner && isLandscape && (
