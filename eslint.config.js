@@ -157,5 +157,12 @@ export default defineConfig([
       "@typescript-eslint/restrict-template-expressions": "off",
     },
   },
+  {
+    files: ["e2e/**/*.ts"],
+    // Playwright requires the object pattern in a fixture that uses no other fixture.
+    rules: {
+      "no-empty-pattern": ["error", { allowObjectPatternsAsParameters: true }],
+    },
+  },
   prettierConfig,
 ])
