@@ -49,7 +49,7 @@ export const apiKeyRoutes = {
     schema: {
       summary: "Rename an API key",
       params,
-      body: apiKeyRequestSchema,
+      body: apiKeyRequestSchema.partial(),
       response: { 200: adminApiKeySchema },
     },
   },

@@ -67,9 +67,10 @@ export const apiKeyApi: RoutePlugin = (app, context, done) => {
 
   app.route({
     ...apiKeyRoutes.updateApiKey,
-    handler: ({ params: { productionId, apiKeyId }, body: { name } }) =>
+    handler: ({ params: { productionId, apiKeyId }, body }) =>
       editEquipment(context, productionId, async (db) => {
         const key = await getApiKey(db, productionId, apiKeyId)
+        const { name = key.name } = body
         await db.update(apiKeys).set({ name }).where(eq(apiKeys.id, key.id))
         return { ...key, name }
       }),

@@ -1,7 +1,7 @@
 import type { FeedStatus } from "@oncans/protocol/admin"
 import type { Readable } from "node:stream"
 import { ApiError } from "../http/apiError"
-import type { Clock } from "../live/clock"
+import type { CancelTimer, Clock } from "../live/clock"
 import type { LiveProduction } from "../live/liveProduction"
 import { FeedPacer } from "./feedPacer"
 import { type FeedTarget, FeedUpload } from "./feedUpload"
@@ -18,6 +18,7 @@ interface LineState {
 
 /** Owns every feed request, and decides which one plays on each line. */
 export class FeedRegistry {
+  /** Oldest first. */
   private readonly uploads = new Set<FeedUpload>()
   private readonly linesById = new Map<string, LineState>()
 
@@ -40,8 +41,8 @@ export class FeedRegistry {
 
   /** Resolves at the end of `body`. Rejects with an `ApiError` if the feed is refused or ended early. */
   async playFeed(target: FeedTarget, body: Readable): Promise<void> {
-    const { production } = target
-    const lineId = production.getLine(target.lineId).id
+    const { production, lineId } = target
+    production.assertProgrammeLine(lineId)
     const line = this.linesById.get(lineId) ?? {
       production,
       currentUpload: null,
@@ -78,34 +79,49 @@ export class FeedRegistry {
     body: Readable,
   ): Promise<void> {
     const pacer = new FeedPacer(this.clock)
-    let firstPacketAtMs: number | undefined
+    const packets = readOpusPackets(body, upload.signal)
+    const startUpload = (): void => this.startUpload(line, upload)
+    let cancelDelay: CancelTimer | undefined
 
-    for await (const { packet, durationMs } of readOpusPackets(
-      body,
-      upload.signal,
-    )) {
-      upload.signal.throwIfAborted()
-      const offsetMs = pacer.getAudioMs()
-      if (!pacer.admitPacket(durationMs)) continue
+    try {
+      for await (const { packet, durationMs } of packets) {
+        upload.signal.throwIfAborted()
+        const offsetMs = pacer.getAudioMs()
+        if (!pacer.admitPacket(durationMs)) continue
+        upload.addPacket({ packet, offsetMs })
 
-      if (line.currentUpload !== upload) {
-        const nowMs = this.clock.getMonotonicMs()
-        firstPacketAtMs ??= nowMs
-        if (
-          line.currentUpload?.isLive() &&
-          nowMs - firstPacketAtMs < REPLACEMENT_DELAY_MS
-        )
-          continue
-        line.currentUpload?.abortRequest(
-          new ApiError(
-            "feed_replaced",
-            "A newer feed on the line replaced this one",
-          ),
-        )
-        line.currentUpload = upload
-        line.lastRefusal = null
+        if (line.currentUpload === upload) continue
+        if (line.currentUpload?.isLive()) {
+          cancelDelay ??= this.clock.setTimeout(
+            startUpload,
+            REPLACEMENT_DELAY_MS,
+          )
+        } else {
+          startUpload()
+        }
       }
-      upload.relayPacket(packet, offsetMs)
+      // A whole body that arrived within the delay is valid too.
+      if (cancelDelay && body.readableEnded) startUpload()
+    } finally {
+      cancelDelay?.()
     }
+  }
+
+  /** Gives the line to `upload`, and ends every older request for it. Idempotent. */
+  private startUpload(line: LineState, upload: FeedUpload): void {
+    if (line.currentUpload === upload || upload.signal.aborted) return
+    for (const olderUpload of this.uploads) {
+      if (olderUpload === upload) break
+      if (olderUpload.target.lineId !== upload.target.lineId) continue
+      olderUpload.abortRequest(
+        new ApiError(
+          "feed_replaced",
+          "A newer feed on the line replaced this one",
+        ),
+      )
+    }
+    line.currentUpload = upload
+    line.lastRefusal = null
+    upload.startPlayback()
   }
 }

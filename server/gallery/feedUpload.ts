@@ -14,6 +14,12 @@ export interface FeedTarget {
   apiKeyId: string
 }
 
+interface FeedPacket {
+  packet: Uint8Array
+  /** From the start of the feed's audio. */
+  offsetMs: number
+}
+
 /** One feed request, as an audio source on its line. */
 export class FeedUpload {
   readonly startedAt: string
@@ -21,6 +27,8 @@ export class FeedUpload {
   /** Aborts with the `ApiError` to answer the request with. */
   readonly signal = this.abortController.signal
   private readonly idleTimer: Watchdog
+  private readonly bufferedPackets: FeedPacket[] = []
+  private isStarted = false
   private feed: Feed | null = null
 
   constructor(
@@ -37,7 +45,35 @@ export class FeedUpload {
     return this.feed !== null
   }
 
-  relayPacket(packet: Uint8Array, offsetMs: number): void {
+  /** Buffers the packet until `startPlayback`, and relays it at once afterwards. */
+  addPacket(feedPacket: FeedPacket): void {
+    if (this.isStarted) this.relayPacket(feedPacket)
+    else this.bufferedPackets.push(feedPacket)
+  }
+
+  /** Never throws, since a timer can call it: a line that has gone aborts the request. */
+  startPlayback(): void {
+    this.isStarted = true
+    try {
+      for (const feedPacket of this.bufferedPackets.splice(0)) {
+        this.relayPacket(feedPacket)
+      }
+    } catch (error) {
+      this.abortController.abort(error)
+    }
+  }
+
+  abortRequest(reason: ApiError): void {
+    this.abortController.abort(reason)
+  }
+
+  closeFeed(): void {
+    this.idleTimer.stop()
+    this.feed?.close()
+    this.feed = null
+  }
+
+  private relayPacket({ packet, offsetMs }: FeedPacket): void {
     const { production, lineId } = this.target
     this.feed ??= production.openFeed(lineId, () =>
       this.abortRequest(
@@ -50,15 +86,5 @@ export class FeedUpload {
     const timestamp = ((offsetMs * SAMPLE_RATE_HZ) / 1000) % 2 ** 32
     this.feed.sendFrame({ packet, timestamp, isLast: false })
     this.idleTimer.restart()
-  }
-
-  abortRequest(reason: ApiError): void {
-    this.abortController.abort(reason)
-  }
-
-  closeFeed(): void {
-    this.idleTimer.stop()
-    this.feed?.close()
-    this.feed = null
   }
 }

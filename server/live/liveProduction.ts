@@ -102,8 +102,7 @@ export class LiveProduction {
     return { members, liveFeedLineIds: this.feeds.getLiveLineIds() }
   }
 
-  /** Replaces the line's current feed. The caller owns the result until `onEnd` is called. */
-  openFeed(lineId: string, onEnd: (reason: FeedEndReason) => void): Feed {
+  assertProgrammeLine(lineId: string): void {
     const { kind } = this.getLine(lineId)
     if (kind !== "programme") {
       throw new ApiError(
@@ -111,6 +110,11 @@ export class LiveProduction {
         `lineId "${lineId}" must have kind "programme", but has "${kind}"`,
       )
     }
+  }
+
+  /** Replaces the line's current feed. The caller owns the result until `onEnd` is called. */
+  openFeed(lineId: string, onEnd: (reason: FeedEndReason) => void): Feed {
+    this.assertProgrammeLine(lineId)
     return this.feeds.openFeed(lineId, onEnd)
   }
 

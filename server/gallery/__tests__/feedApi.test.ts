@@ -1,6 +1,6 @@
 import { once } from "node:events"
 import { request } from "node:http"
-import { describe, expect, it, onTestFinished } from "vitest"
+import { describe, expect, it, onTestFinished, vi } from "vitest"
 import { startSharedServer } from "../../__tests__/serverFixture"
 import { createManualClock } from "../../live/__tests__/support/manualClock"
 import { REPLACEMENT_DELAY_MS } from "../feedRegistry"
@@ -47,6 +47,10 @@ function listFeedStates({ clients }) {
     .map(({ live }) => live)
 }
 
+function listTimestamps({ clients }) {
+  return clients.presenter.frames.map(({ timestamp }) => timestamp)
+}
+
 /** The presenter has received the feed's first frame. */
 async function startLiveFeed() {
   const show = await startGalleryShow(server)
@@ -61,11 +65,7 @@ describe("a programme feed", () => {
 
     upload.write(createAudioPages(2))
 
-    await expect
-      .poll(() =>
-        show.clients.presenter.frames.map(({ timestamp }) => timestamp),
-      )
-      .toEqual([0, 480, 960])
+    await expect.poll(() => listTimestamps(show)).toEqual([0, 480, 960])
   })
 
   it("does not reach a member without the line", async () => {
@@ -115,19 +115,6 @@ describe("a programme feed", () => {
     await expect.poll(() => listFeedStates(show)).toEqual([true, false, true])
   })
 
-  it("ends with 409 when a new feed replaces it", async () => {
-    const { show, status } = await startLiveFeed()
-
-    const { upload } = openFeed(show, createHeaderPages())
-    while (show.clients.presenter.frames.length === 1) {
-      clock.advanceTime(REPLACEMENT_DELAY_MS)
-      upload.write(createAudioPages(1))
-      await show.waitForDelivery()
-    }
-
-    expect(await status).toBe(409)
-  })
-
   it("ends with 401 when its API key is revoked", async () => {
     const { show, status } = await startLiveFeed()
 
@@ -144,12 +131,13 @@ describe("a programme feed", () => {
     expect(await status).toBe(404)
   })
 
-  it("is refused on a party line", async () => {
+  it("is refused on a party line before any audio", async () => {
     const show = await startGalleryShow(server)
 
     expect(
-      await openFeed(show, createOggStream(1), { lineId: show.lineIds.cameras })
-        .status,
+      await openFeed(show, createHeaderPages(), {
+        lineId: show.lineIds.cameras,
+      }).status,
     ).toBe(400)
   })
 
@@ -160,6 +148,69 @@ describe("a programme feed", () => {
     expect(
       await openFeed(show, createOggStream(1), { apiKey: key.apiKey }).status,
     ).toBe(403)
+  })
+})
+
+describe("a second feed on the line", () => {
+  /** Resolves once the server has read its first packet. */
+  async function openSecondFeed(show) {
+    const setTimeoutSpy = vi.spyOn(clock, "setTimeout")
+    onTestFinished(() => setTimeoutSpy.mockRestore())
+    const feed = openFeed(show, createOggStream(2))
+    await expect
+      .poll(() => setTimeoutSpy)
+      .toHaveBeenCalledWith(expect.any(Function), REPLACEMENT_DELAY_MS)
+    return feed
+  }
+
+  it("ends the first with 409", async () => {
+    const { show, status } = await startLiveFeed()
+    await openSecondFeed(show)
+
+    clock.advanceTime(REPLACEMENT_DELAY_MS)
+
+    expect(await status).toBe(409)
+  })
+
+  it("plays from its first packet", async () => {
+    const { show } = await startLiveFeed()
+    await show.resetRecords()
+    await openSecondFeed(show)
+
+    clock.advanceTime(REPLACEMENT_DELAY_MS)
+
+    await expect.poll(() => listTimestamps(show)).toEqual([0, 480])
+  })
+
+  it("plays although it is shorter than the replacement delay", async () => {
+    const { show } = await startLiveFeed()
+    await show.resetRecords()
+
+    openFeed(show, createOggStream(2)).upload.end()
+
+    await expect.poll(() => listTimestamps(show)).toEqual([0, 480])
+  })
+
+  it("ends an older request that has sent no audio yet", async () => {
+    const show = await startGalleryShow(server)
+    const playFeedSpy = vi.spyOn(server.equipment.feeds, "playFeed")
+    onTestFinished(() => playFeedSpy.mockRestore())
+    const { status } = openFeed(show, createHeaderPages())
+    await expect.poll(() => playFeedSpy).toHaveBeenCalled()
+
+    openFeed(show, createOggStream(1))
+
+    expect(await status).toBe(409)
+  })
+
+  it("ends with 404 if the line is deleted during the delay", async () => {
+    const { show } = await startLiveFeed()
+    const { status } = await openSecondFeed(show)
+    await show.sendAdminRequest("DELETE", `/lines/${show.lineIds.programme}`)
+
+    clock.advanceTime(REPLACEMENT_DELAY_MS)
+
+    expect(await status).toBe(404)
   })
 })
 
@@ -187,8 +238,6 @@ describe.each([
     await status
     await show.waitForDelivery()
 
-    expect(
-      show.clients.presenter.frames.map(({ timestamp }) => timestamp),
-    ).toEqual([0, 480])
+    expect(listTimestamps(show)).toEqual([0, 480])
   })
 })

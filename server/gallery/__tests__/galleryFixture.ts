@@ -11,7 +11,7 @@ export async function startGalleryShow(server) {
   onTestFinished(() => show.close())
   const productionPath = `/productions/${show.productionId}`
 
-  function sendAdminRequest(method, path, body = undefined) {
+  function sendAdminRequest(method, path, body) {
     return server.sendRequest(method, `/admin${productionPath}${path}`, {
       token: server.admin.token,
       body,
