@@ -25,12 +25,19 @@ const portSchema = z.int().min(1).max(65_535)
 const inputMappingSchema = z.object({ index: z.int(), memberId: idSchema })
 export type InputMapping = z.infer<typeof inputMappingSchema>
 
+/** Mixers display addresses such as 192.168.000.010, which a resolver would read as octal. */
+function removeOctetPadding(host: string): string {
+  const isIpv4 = /^\d{1,3}(\.\d{1,3}){3}$/.test(host)
+  return isIpv4 ? host.split(".").map(Number).join(".") : host
+}
+
 const tallySourceFieldsSchema = z.object({
   protocol: tallyProtocolSchema,
   /** TSL: the only sender that is accepted. vMix: the address to connect to. */
   mixerHost: z
     .string()
     .trim()
+    .overwrite(removeOctetPadding)
     .pipe(
       z.union([z.hostname(), z.ipv6()], "Must be an IP address or a host name"),
     ),
@@ -63,7 +70,7 @@ export const createTallySourceRequestSchema = tallySourceFieldsSchema
     ({ protocol, listenPort }) => protocol === "vmix" || listenPort !== null,
     {
       path: ["listenPort"],
-      message: "Required for a TSL source",
+      error: "Required for a TSL source",
     },
   )
   .superRefine(({ protocol, inputMappings }, context) => {

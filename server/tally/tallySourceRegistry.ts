@@ -1,9 +1,13 @@
 import type { TallyStatus } from "@oncans/protocol/admin"
+import { setTimeout } from "node:timers/promises"
 import { isDeepStrictEqual } from "node:util"
 import type { LiveHub } from "../live/liveHub"
 import type { LiveProduction } from "../live/liveProduction"
 import type { StoredTallySource } from "./storedSources"
 import { type TallyServices, TallySource } from "./tallySource"
+
+/** After this a link opens in the background, so that slow DNS delays no restart or request. */
+const OPEN_TIMEOUT_MS = 1000
 
 /** Owns the running tally sources of every production. */
 export class TallySourceRegistry {
@@ -55,6 +59,9 @@ export class TallySourceRegistry {
     const source = new TallySource(id, settings, production, this.services)
     this.sources.set(id, source)
     source.setMappings(inputMappings)
-    await source.openLink()
+    await Promise.race([
+      source.openLink(),
+      setTimeout(OPEN_TIMEOUT_MS, undefined, { ref: false }),
+    ])
   }
 }

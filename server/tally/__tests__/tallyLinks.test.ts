@@ -1,5 +1,6 @@
 import getPort from "get-port"
-import { describe, expect, it, onTestFinished } from "vitest"
+import { lookup } from "node:dns/promises"
+import { describe, expect, it, onTestFinished, vi } from "vitest"
 import { startSharedServer } from "../../__tests__/serverFixture"
 import { startGalleryShow } from "../../gallery/__tests__/galleryFixture"
 import { createManualClock } from "../../live/__tests__/support/manualClock"
@@ -13,6 +14,8 @@ import {
   startFakeVmix,
 } from "./fakeMixers"
 import { createTsl31Message, parseHex } from "./packets"
+
+vi.mock("node:dns/promises", { spy: true })
 
 const clock = createManualClock()
 const server = await startSharedServer({ clock })
@@ -42,6 +45,28 @@ async function addVmixSource(show, mixerPort) {
   // Otherwise it would keep connecting to a port that the test has released.
   onTestFinished(() => show.sendAdminRequest("DELETE", `/tally-sources/${id}`))
 }
+
+describe("mixerHost", () => {
+  it("is read as decimal when it is padded with zeros", async () => {
+    const show = await startGalleryShow(server)
+
+    const source = await addTallySource(show, { mixerHost: "127.000.000.010" })
+
+    expect(source.mixerHost).toBe("127.0.0.10")
+  })
+
+  it("does not block the request when DNS never answers", async () => {
+    const show = await startGalleryShow(server)
+    vi.mocked(lookup).mockReturnValueOnce(new Promise(() => {}))
+
+    const source = await addTallySource(show, { mixerHost: "localhost" })
+
+    expect(await getTallyStatus(show)).toMatchObject({
+      tallySourceId: source.id,
+      linkState: "waiting",
+    })
+  })
+})
 
 describe("a TSL source on TCP", () => {
   it("makes a mapped member unknown before the first packet", async () => {
