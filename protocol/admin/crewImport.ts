@@ -18,12 +18,16 @@ export const importPlanSchema = z.object({
       displayName: z.string(),
       role: roleSchema,
       lineNames: z.array(z.string()),
+      /** Lines that the member has now and the row does not list. */
+      removedLineNames: z.array(z.string()),
       /** `update` sets the role and lines of the member with that name. */
       action: z.enum(["create", "update"]),
     }),
   ),
   /** Lines that the import creates, as party lines. */
   newLineNames: z.array(z.string()),
+  /** Headings of the columns that the import does not read. */
+  ignoredHeadings: z.array(z.string()),
   /** The import can be applied only if this is empty. */
   problems: z.array(importProblemSchema),
 })

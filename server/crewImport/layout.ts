@@ -5,7 +5,8 @@ const DELIMITERS = ["\t", ";", ","]
 /** How far down a header is looked for. */
 const MAX_HEADER_ROW_NUMBER = 100
 
-export type Field = "name" | "role" | "lines"
+export const FIELDS = ["name", "role", "lines"] as const
+export type Field = (typeof FIELDS)[number]
 
 /** "other" has a heading of no use here, such as Phone. undefined has none. */
 type Column = Field | "other" | undefined
@@ -13,6 +14,8 @@ type Column = Field | "other" | undefined
 export interface Layout {
   delimiter: string
   columns: Column[]
+  /** As typed, by column index. */
+  headings: string[]
   /** 0 for pasted rows that have no header. */
   headerRowNumber: number
 }
@@ -44,11 +47,23 @@ export function parseRole(cell: string): Role | undefined {
   return roleSchema.options.find((role) => role === getKeyword(cell))
 }
 
+export function listHeadings(
+  { columns, headings }: Layout,
+  column: Column,
+): string[] {
+  return headings.filter((_heading, index) => columns[index] === column)
+}
+
 function createHeaderLayout(delimiter: string, row: TableRow): Layout {
   const columns = row.cells.map((cell) =>
     cell === "" ? undefined : (findHeadingField(cell) ?? "other"),
   )
-  return { delimiter, columns, headerRowNumber: row.rowNumber }
+  return {
+    delimiter,
+    columns,
+    headings: row.cells,
+    headerRowNumber: row.rowNumber,
+  }
 }
 
 function countFields({ columns }: Layout): number {
@@ -72,12 +87,13 @@ export function findLayout(text: string): Layout | undefined {
 
   // Without a header, only a role in the second cell shows the column order.
   const pastedTable = tables.find(({ rows }) =>
-    parseRole(rows[0]?.cells[1] ?? ""),
+    parseRole(rows.map(({ cells }) => cells[1]).find(Boolean) ?? ""),
   )
   if (!pastedTable) return undefined
   return {
     delimiter: pastedTable.delimiter,
-    columns: ["name", "role", "lines"],
+    columns: [...FIELDS],
+    headings: [],
     headerRowNumber: 0,
   }
 }

@@ -2,9 +2,11 @@ import type { Role } from "@oncans/protocol"
 import { type ImportProblem, nameSchema } from "@oncans/protocol/admin"
 import {
   type Field,
+  FIELDS,
   findHeadingField,
   findLayout,
   type Layout,
+  listHeadings,
   parseRole,
 } from "./layout"
 import { PROBLEMS } from "./problems"
@@ -23,11 +25,12 @@ export interface CrewRow {
 
 export interface CrewList {
   rows: CrewRow[]
+  ignoredHeadings: string[]
   problems: ImportProblem[]
 }
 
 function refuseList(rowNumber: number, message: string): CrewList {
-  return { rows: [], problems: [{ rowNumber, message }] }
+  return { rows: [], ignoredHeadings: [], problems: [{ rowNumber, message }] }
 }
 
 function getCell(
@@ -58,7 +61,11 @@ function findRowProblem(layout: Layout, row: TableRow): string | undefined {
 }
 
 function parseRows(layout: Layout, tableRows: TableRow[]): CrewList {
-  const crewList: CrewList = { rows: [], problems: [] }
+  const crewList: CrewList = {
+    rows: [],
+    ignoredHeadings: listHeadings(layout, "other"),
+    problems: [],
+  }
   for (const row of tableRows) {
     const { rowNumber } = row
     const message = findRowProblem(layout, row)
@@ -98,13 +105,15 @@ export function parseCrewList(bytes: Uint8Array): CrewList {
 
   const layout = findLayout(text)
   if (!layout) return refuseList(1, PROBLEMS.noHeader)
-  const { delimiter, columns, headerRowNumber } = layout
-  const duplicateField = columns.find(
-    (column, index) =>
-      column && column !== "other" && columns.indexOf(column) < index,
-  )
-  if (duplicateField) {
-    return refuseList(headerRowNumber, PROBLEMS.duplicateColumn(duplicateField))
+  const { delimiter, headerRowNumber } = layout
+  for (const field of FIELDS) {
+    const [heading, otherHeading] = listHeadings(layout, field)
+    if (heading && otherHeading) {
+      return refuseList(
+        headerRowNumber,
+        PROBLEMS.duplicateColumn(field, heading, otherHeading),
+      )
+    }
   }
 
   const { rows, interruption } = parseTable(text, delimiter, MAX_ROW_COUNT)

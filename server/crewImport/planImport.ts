@@ -10,6 +10,9 @@ import { PROBLEMS } from "./problems"
 import { getMatchKey } from "./table"
 
 const LINE_SEPARATOR = /[,;|\r\n]/
+/** These also occur within names, such as "A/V", so they separate existing lines only. */
+const CONJUNCTION = /\s*[/+&]\s*| and /i
+const EMPTY_VALUE = /^(\p{Dash}*|n\/a|none)$/iu
 
 function groupByName<Item>(
   items: Item[],
@@ -68,25 +71,42 @@ class ImportPlanner {
       if (problem) return problem
     }
 
+    const currentLineNames = member ? this.listAssignedLineNames(member) : []
+    const lineNames =
+      typedNames.length === 0
+        ? currentLineNames
+        : [...new Set(typedNames.map((name) => this.getLineName(name)))]
     this.rows.push({
       rowNumber,
       displayName: member?.displayName ?? displayName,
       role: role ?? member?.role ?? "crew",
-      lineNames:
-        member && typedNames.length === 0
-          ? this.listAssignedLineNames(member)
-          : [...new Set(typedNames.map((name) => this.getLineName(name)))],
+      lineNames,
+      removedLineNames: currentLineNames.filter(
+        (name) => !lineNames.includes(name),
+      ),
       action: member ? "update" : "create",
     })
     return undefined
   }
 
+  private hasLine(name: string): boolean {
+    return this.linesByName.has(getMatchKey(name))
+  }
+
   private splitLinesCell(cell: string): string[] {
-    if (this.linesByName.has(getMatchKey(cell))) return [cell]
+    if (this.hasLine(cell)) return [cell]
     return cell
       .split(LINE_SEPARATOR)
       .map((name) => name.trim())
-      .filter((name) => !/^\p{Dash}*$/u.test(name))
+      .filter((name) => !EMPTY_VALUE.test(name))
+      .flatMap((name) => this.splitAtConjunctions(name))
+  }
+
+  private splitAtConjunctions(name: string): string[] {
+    const parts = name.split(CONJUNCTION)
+    const isList =
+      !this.hasLine(name) && parts.every((part) => this.hasLine(part))
+    return isList ? parts : [name]
   }
 
   /** Returns the name's problem, if it has one. */
@@ -132,6 +152,7 @@ export function planImport(
   return {
     rows: planner.rows,
     newLineNames: [...planner.newLineNames.values()],
+    ignoredHeadings: crewList.ignoredHeadings,
     problems: problems.sort(
       (first, second) => first.rowNumber - second.rowNumber,
     ),

@@ -16,7 +16,7 @@ export const PROBLEMS = {
   notUtf8:
     "This isn’t UTF-8 text. Save the file as “CSV UTF-8”, or copy the rows and paste them.",
   noHeader:
-    "There’s no heading row. Add one above the crew, with Name, Role and Lines.",
+    "No column is headed Name. Put the headings Name, Role and Lines in a row above the crew.",
   noRows: "There are no crew below the heading row.",
   quote:
     "A quotation mark isn’t closed, or has text after it. Close it or remove it.",
@@ -24,8 +24,8 @@ export const PROBLEMS = {
   noName: "The name is missing.",
   tooManyLines: `This would take the production past its limit of ${MAX_LINE_COUNT} lines.`,
   tooManyMembers: `This would take the production past its limit of ${MAX_MEMBER_COUNT} members.`,
-  duplicateColumn: (field: string) =>
-    `More than one column could hold the ${field}. Rename or delete the others.`,
+  duplicateColumn: (field: string, heading: string, otherHeading: string) =>
+    `${quoteText(heading)} and ${quoteText(otherHeading)} could both hold the ${field}. Change the heading of the one to leave out, to Notes for example.`,
   strayCell: (cell: string) =>
     `${quoteText(cell)} is in a column with no heading. Keep all of a member’s lines in one cell, in quotation marks if you’re typing them.`,
   nameOnly: (name: string) =>

@@ -44,6 +44,7 @@ describe("a preview", () => {
           displayName: "Jib",
           role: "operator",
           lineNames: ["Cameras"],
+          removedLineNames: [],
           action: "update",
         },
         {
@@ -51,10 +52,12 @@ describe("a preview", () => {
           displayName: "Sound",
           role: "crew",
           lineNames: ["Audio"],
+          removedLineNames: [],
           action: "create",
         },
       ],
       newLineNames: ["Audio"],
+      ignoredHeadings: [],
       problems: [],
     })
   })
@@ -72,6 +75,31 @@ describe("a preview", () => {
     const { rows } = await previewRows(['Jib,crew,"Sound, stage"'])
 
     expect(rows[0].lineNames).toEqual(["Sound, stage"])
+  })
+
+  it.each([
+    ["Cameras / Floor", ["Cameras", "Floor"]],
+    ["cameras+floor", ["Cameras", "Floor"]],
+    ["Replay, Cameras and Floor", ["Replay", "Cameras", "Floor"]],
+    ["Hair & make-up", ["Hair & make-up"]],
+    ["–", []],
+    ["N/A", []],
+    ["None", []],
+  ])("reads the lines cell %s as %j", async (cell, expectedNames) => {
+    await production.addLine("Cameras")
+    await production.addLine("Floor")
+
+    const { rows } = await previewRows([`Jib,crew,"${cell}"`])
+
+    expect(rows[0].lineNames).toEqual(expectedNames)
+  })
+
+  it("lists the lines that a member would lose", async () => {
+    await importRows(["Jib,crew,Cameras;Floor"])
+
+    const { rows } = await previewRows(["Jib,crew,Cameras"])
+
+    expect(rows[0].removedLineNames).toEqual(["Floor"])
   })
 
   it("reports an empty file", async () => {

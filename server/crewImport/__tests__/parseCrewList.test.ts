@@ -54,6 +54,23 @@ describe("parseCrewList", () => {
     })
   })
 
+  it("reads rows without a header whose first role is empty", () => {
+    const { rows } = parseText("Runner\t\tFloor\nJib\tcrew\tCameras")
+
+    expect(rows).toMatchObject([
+      { displayName: "Runner" },
+      { displayName: "Jib" },
+    ])
+  })
+
+  it("lists the headings of the columns that it does not read", () => {
+    const { ignoredHeadings } = parseText(
+      "Name,Talkback,,Phone\nJib,Cameras,,1",
+    )
+
+    expect(ignoredHeadings).toEqual(["Talkback", "Phone"])
+  })
+
   it.each(["007", "=1+1", "<b>Jib</b>", 'Jib 12"', "null", "Member"])(
     "keeps the name %s as text",
     (displayName) => {
@@ -71,7 +88,7 @@ describe("parseCrewList", () => {
       "two name columns",
       "name,position\nA,B",
       1,
-      PROBLEMS.duplicateColumn("name"),
+      PROBLEMS.duplicateColumn("name", "name", "position"),
     ],
     [
       "an unclosed quote",
@@ -118,6 +135,7 @@ describe("parseCrewList", () => {
   ])("refuses %s text at row %i", (encoding, rowNumber) => {
     expect(parseText(CLEAN_CSV, encoding)).toEqual({
       rows: [],
+      ignoredHeadings: [],
       problems: [{ rowNumber, message: PROBLEMS.notUtf8 }],
     })
   })
