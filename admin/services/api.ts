@@ -6,8 +6,8 @@ import {
 } from "@oncans/protocol/admin"
 import type { AxiosRequestConfig } from "axios"
 import { getToken } from "../stores/session"
-import { refreshToken } from "./auth"
-import { getErrorStatus } from "./errors"
+import { refreshToken, signOut } from "./auth"
+import { getErrorResponse, getErrorStatus } from "./errors"
 import { createAuthHeaders, httpClient } from "./http"
 
 interface RequestParts {
@@ -41,6 +41,8 @@ export async function callRoute<Route extends AdminRoute>(
   try {
     return await sendRequest()
   } catch (error) {
+    // The account is no longer an administrator.
+    if (getErrorResponse(error)?.code === "forbidden") await signOut()
     if (getErrorStatus(error) !== 401) throw error
     if (getToken() === sentToken) await refreshToken()
     return sendRequest()

@@ -135,6 +135,19 @@ test("the last administrator cannot be demoted", async ({ page }) => {
   )
 })
 
+test("an administrator who is demoted returns to the sign-in form", async ({
+  page,
+  server,
+}) => {
+  await createSignedInAccount(server.admin, { isAdmin: true })
+
+  await chooseAccountAction(page, TEST_ADMINISTRATOR.email, "Edit account")
+  await page.getByRole("checkbox", { name: "Administrator" }).uncheck()
+  await submitDialog(page, "Save")
+
+  await expect(getButton(page, "Sign in")).toBeVisible()
+})
+
 test("a deleted account leaves the list", async ({ page, server }) => {
   const { email } = await createSoundAccount(server)
 
