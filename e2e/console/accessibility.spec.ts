@@ -13,6 +13,8 @@ import { addTslMixer, createApiKey } from "./galleryActions"
 import { getLineHeader } from "./matrixLocators"
 
 async function findSeriousViolations(page) {
+  // A colour that is still in transition has a transient contrast.
+  await page.waitForFunction(() => document.getAnimations().length === 0)
   const { violations } = await new AxeBuilder({ page }).analyze()
   return violations
     .filter(({ impact }) => impact === "serious" || impact === "critical")

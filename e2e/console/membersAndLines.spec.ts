@@ -55,6 +55,8 @@ test("lines reordered by keyboard reach a connected phone", async ({
 
   await getButton(page.getByRole("dialog"), "Cameras").press("Space")
   await expect(page.getByText("Cameras: position 2 of 6")).toBeAttached()
+  // dnd-kit adds its key listener in a zero-delay timer, which runs before this one.
+  await page.evaluate(() => new Promise((resolve) => setTimeout(resolve)))
   await page.keyboard.press("ArrowUp")
   await expect(page.getByText("Cameras: position 1 of 6")).toBeAttached()
   await page.keyboard.press("Space")
@@ -121,6 +123,24 @@ test("renaming a member keeps a role that changed while the form was open", asyn
   expect(await findMember(production, "Jib")).toMatchObject({
     role: "operator",
   })
+})
+
+test("deselecting a member's guest signs that guest out", async ({
+  page,
+  server,
+  production,
+}) => {
+  const { id } = await findMember(production, "Camera 1")
+  const { token } = await production.addGuest(id)
+  await expect(getMemberHeader(page, "Camera 1")).toContainText("Guest")
+
+  await chooseMenuItem(getMemberHeader(page, "Camera 1"), "Edit member")
+  await selectOption(page, "Account", "Guest who joined by invite")
+  await submitDialog(page, "Save")
+
+  expect(
+    await server.sendRequest("GET", "/productions", { token }),
+  ).toMatchObject({ status: 401 })
 })
 
 test("a deleted member leaves the matrix", async ({ page }) => {
