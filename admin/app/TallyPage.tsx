@@ -21,7 +21,6 @@ export function TallyPage(): ReactElement {
     tallySourceRoutes.listTallyStatuses,
     input,
   )
-  const statuses = isCurrent ? query.data : undefined
 
   return (
     <Page
@@ -49,7 +48,8 @@ export function TallyPage(): ReactElement {
               <SourcePanel
                 key={source.id}
                 source={source}
-                status={statuses?.find(
+                isCurrent={isCurrent}
+                lastStatus={query.data?.find(
                   ({ tallySourceId }) => tallySourceId === source.id,
                 )}
               />

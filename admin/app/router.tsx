@@ -1,5 +1,6 @@
 import { createBrowserRouter, Navigate } from "react-router"
 import { Shell } from "../components/Shell/Shell"
+import { ACCOUNTS_PATH } from "../utils/paths"
 import { AccountsPage } from "./AccountsPage"
 import { ApiKeysPage } from "./ApiKeysPage"
 import { CrashPage, NotFoundPage } from "./errorPages"
@@ -18,7 +19,7 @@ const PRODUCTION_PATH = "productions/:productionId"
 
 const shellRoutes = [
   { index: true, Component: ProductionsPage },
-  { path: "accounts", Component: AccountsPage },
+  { path: ACCOUNTS_PATH, Component: AccountsPage },
   {
     path: PRODUCTION_PATH,
     Component: ProductionLayout,

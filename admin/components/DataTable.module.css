@@ -22,6 +22,12 @@
       display: none;
     }
   }
+
+  @media (width < 36em) {
+    & :is(th, td):not(:last-child) {
+      padding-right: 0;
+    }
+  }
 }
 
 .footer {

@@ -18,6 +18,7 @@ export function MemberSelect({
   return (
     <Select
       searchable
+      clearSectionMode="clear"
       selectFirstOptionOnChange
       limit={MAX_OPTION_COUNT}
       comboboxProps={{ keepMounted: false }}

@@ -1,4 +1,8 @@
-import type { AdminInvite, AdminMember } from "@oncans/protocol/admin"
+import {
+  type AdminInvite,
+  type AdminMember,
+  createInvitePageUrl,
+} from "@oncans/protocol/admin"
 import { t } from "i18next"
 import { formatDateTime } from "./format"
 
@@ -36,6 +40,19 @@ export function findUninvitedMembers(
   return members.filter(
     ({ id, userId }) => userId === null && !invitedIds.has(id),
   )
+}
+
+/** Returns tab-separated rows of name and link, which paste into a spreadsheet as two columns. */
+export function formatLinkTable(
+  rows: MemberInvite[],
+  serverUrl: string,
+): string {
+  return rows
+    .map(
+      ({ member, invite }) =>
+        `${member.displayName}\t${createInvitePageUrl(serverUrl, invite.code)}`,
+    )
+    .join("\n")
 }
 
 export function describeValidity({

@@ -1,3 +1,5 @@
+export const ACCOUNTS_PATH = "/accounts"
+
 type ProductionPage =
   | "matrix"
   | "matrix/import"

@@ -48,6 +48,20 @@ test("the control request that the page builds sets a member's tally", async ({
     .toBe("preview")
 })
 
+test("the request that counts everyone in names no member", async ({
+  page,
+}) => {
+  await createApiKey(page)
+
+  await selectOption(page, "Action", "Count everyone in")
+
+  expect(JSON.parse(await readCode(page, "Body"))).toEqual({
+    type: "countIn",
+    targetId: null,
+    value: 10,
+  })
+})
+
 test("a revoked key is refused", async ({ page, server, production }) => {
   const token = await createApiKey(page)
 

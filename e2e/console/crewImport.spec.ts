@@ -48,6 +48,25 @@ test("the preview names the lines that the import adds", async ({ page }) => {
   ).toBeVisible()
 })
 
+test("the preview names the lines that a member loses", async ({ page }) => {
+  await previewPastedRows(page, [HEADER, ["Camera 1", "crew", "Cameras"]])
+
+  await expect(getTableRow(page, "Camera 1")).toContainText(
+    "Loses Production and Programme",
+  )
+})
+
+test("the preview names a column that it does not read", async ({ page }) => {
+  await previewPastedRows(page, [
+    ["Name", "Talkback"],
+    ["Runner", "Floor"],
+  ])
+
+  await expect(
+    page.getByText("The column Talkback is not imported."),
+  ).toBeVisible()
+})
+
 test("the page's example is a valid crew list", async ({ page }) => {
   await previewPastedRows(page, [[await page.getByRole("code").textContent()]])
 

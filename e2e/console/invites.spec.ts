@@ -46,6 +46,25 @@ test("Copy link works without navigator.clipboard", async ({
   )
 })
 
+test("Copy all links copies a row for each active invite", async ({
+  page,
+  context,
+  production,
+  baseURL,
+}) => {
+  const camera = await addInvite(production, "Camera 1")
+  const sound = await addInvite(production, "Sound")
+  await production.addGuest((await findMember(production, "Camera 2")).id)
+  await openProductionPage(page, production, "invites")
+
+  await getButton(page, "Copy all links").click()
+
+  const { origin } = new URL(baseURL)
+  expect(await readClipboard(context)).toBe(
+    `Camera 1\t${origin}/join/${camera.code}\nSound\t${origin}/join/${sound.code}`,
+  )
+})
+
 test("a new invite's QR code opens the page that names its position", async ({
   page,
   production,

@@ -19,8 +19,8 @@ const CELL_URL = "**/members/*/lines/*"
 
 /** Delays the page's cell edits until the returned function is called. */
 async function delayCellEdits(page) {
-  let releaseEdits
-  const released = new Promise((resolve) => (releaseEdits = resolve))
+  let releaseEdits: () => void
+  const released = new Promise<void>((resolve) => (releaseEdits = resolve))
   await page.route(CELL_URL, async (route) => {
     await released
     await route.continue()
@@ -167,6 +167,13 @@ test("a row's menu assigns every line", async ({ page, production }) => {
         .map(({ name }) => name),
     )
     .toEqual(["Production", "Cameras", "Floor", "Technical"])
+})
+
+test("a programme line's menu offers no talk", async ({ page }) => {
+  await getLineHeader(page, "Programme").click()
+
+  await expect(page.getByRole("menuitem").first()).toHaveText("Listen only")
+  await expect(page.getByRole("menuitem", { name: "talk" })).toHaveCount(0)
 })
 
 test("a column's menu asks before it removes rights", async ({ page }) => {

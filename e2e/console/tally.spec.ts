@@ -67,6 +67,28 @@ test("mapping an input gives the member its tally", async ({
     .toBe("program")
 })
 
+test("the mapping form lists a reported input by the mixer's name", async ({
+  page,
+}) => {
+  cutToInput1(await addTslMixer(page))
+  await expect(getInput1(page)).toBeVisible()
+
+  await getButton(page, "Map inputs").click()
+
+  await expect(page.getByRole("dialog")).toContainText("CAM 1")
+})
+
+test("a mapping row without a member is not saved", async ({ page }) => {
+  await addTslMixer(page)
+  await getButton(page, "Map inputs").click()
+
+  await getButton(page, "Add input").click()
+  await selectOption(page, "Member for input 2", "Camera 2")
+  await submitDialog(page, "Save")
+
+  await expect(page.getByRole("listitem")).toHaveText([/Input 2.*Camera 2/])
+})
+
 test("an input index outside the protocol's range is refused at its field", async ({
   page,
 }) => {

@@ -14,6 +14,7 @@ const CONTROL_EVENTS = {
   preview: { type: "tally", value: "preview" },
   off: { type: "tally", value: "off" },
   countIn: { type: "countIn", value: COUNT_IN_SECONDS },
+  countInAll: { type: "countIn", value: COUNT_IN_SECONDS },
   clearTalk: { type: "clearTalk", value: "" },
 }
 type ControlAction = keyof typeof CONTROL_EVENTS
@@ -27,7 +28,9 @@ export function ControlRequestPanel(): ReactElement {
   const { productionId, members } = useProduction()
   const address = useServerAddress()
   const [action, setAction] = useState<ControlAction>("program")
-  const [targetId, setTargetId] = useState(members[0]?.id ?? null)
+  const [memberId, setMemberId] = useState(members[0]?.id ?? null)
+  const isForEveryone = action === "countInAll"
+  const targetId = isForEveryone ? null : memberId
 
   return (
     <Panel>
@@ -52,8 +55,9 @@ export function ControlRequestPanel(): ReactElement {
             label={t("fields.member")}
             members={members}
             allowDeselect={false}
+            disabled={isForEveryone}
             value={targetId}
-            onChange={setTargetId}
+            onChange={setMemberId}
           />
           <ServerAddressSelect {...address} />
         </SimpleGrid>

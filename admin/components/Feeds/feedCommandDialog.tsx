@@ -57,7 +57,7 @@ function FeedCommand({ productionId, line }: FeedCommandProps): ReactElement {
           flex={1}
           label={t("feeds.apiKey")}
           placeholder={t("feeds.apiKeyPlaceholder")}
-          description={keyCreation.isSuccess && t("apiKeys.shownOnce")}
+          description={keyCreation.isSuccess && t("feeds.keyShownOnce")}
           error={keyCreation.error && getErrorMessage(keyCreation.error)}
           autoComplete="off"
           spellCheck={false}

@@ -24,6 +24,26 @@ const ACTION_STYLES: Record<PlanRow["action"], StatusStyle> = {
   update: { icon: mdiPencilOutline, tone: "active" },
 }
 
+function PlannedLines({ row }: { row: PlanRow }): ReactElement {
+  const { t } = useTranslation()
+  const { lineNames, removedLineNames } = row
+  return (
+    <Group gap={4}>
+      {lineNames.length === 0 && <Text c="dimmed">{t("members.noLines")}</Text>}
+      {lineNames.map((name) => (
+        <Badge key={name} variant="default">
+          {name}
+        </Badge>
+      ))}
+      {removedLineNames.length > 0 && (
+        <Text size="xs" c="var(--color-error)" ml={4}>
+          {t("import.lostLines", { names: removedLineNames })}
+        </Text>
+      )}
+    </Group>
+  )
+}
+
 interface ImportPreviewProps {
   bytes: Uint8Array
   plan: ImportPlan
@@ -32,7 +52,7 @@ interface ImportPreviewProps {
 
 export function ImportPreview({
   bytes,
-  plan: { rows, newLineNames },
+  plan: { rows, newLineNames, ignoredHeadings },
   onBack,
 }: ImportPreviewProps): ReactElement {
   const { t } = useTranslation()
@@ -52,20 +72,6 @@ export function ImportPreview({
     },
   })
 
-  function renderLineNames({ lineNames }: PlanRow): ReactElement {
-    if (lineNames.length === 0)
-      return <Text c="dimmed">{t("members.noLines")}</Text>
-    return (
-      <Group gap={4}>
-        {lineNames.map((name) => (
-          <Badge key={name} variant="default">
-            {name}
-          </Badge>
-        ))}
-      </Group>
-    )
-  }
-
   return (
     <>
       <Panel>
@@ -83,6 +89,14 @@ export function ImportPreview({
                 names: newLineNames,
               })}
             </Text>
+            {ignoredHeadings.length > 0 && (
+              <Text c="dimmed">
+                {t("import.ignoredColumns", {
+                  count: ignoredHeadings.length,
+                  headings: ignoredHeadings,
+                })}
+              </Text>
+            )}
           </Stack>
           <Button variant="default" onClick={onBack}>
             {t("import.changeList")}
@@ -112,7 +126,10 @@ export function ImportPreview({
             header: t("fields.member"),
             renderCell: (row) => <MemberName member={row} />,
           },
-          { header: t("import.lines"), renderCell: renderLineNames },
+          {
+            header: t("import.lines"),
+            renderCell: (row) => <PlannedLines row={row} />,
+          },
           {
             header: t("import.change"),
             renderCell: ({ action }) => (

@@ -15,7 +15,7 @@ import { CodeBlock } from "../CodeBlock"
 import { Icon } from "../Icon"
 import { Panel } from "../Panel"
 
-const FORMAT_RULES = ["role", "lines", "update"] as const
+const FORMAT_RULES = ["columns", "role", "lines", "update"] as const
 
 interface ImportSourceProps {
   pastedText: string

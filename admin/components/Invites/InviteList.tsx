@@ -6,10 +6,12 @@ import { useTranslation } from "react-i18next"
 import { useProduction } from "../../services/useProduction"
 import {
   findUninvitedMembers,
+  formatLinkTable,
   isActiveInvite,
   joinInvitesToMembers,
 } from "../../utils/invites"
 import { matchesSearch } from "../../utils/search"
+import { CopyButton } from "../CopyButton"
 import { EmptyPanel } from "../EmptyPanel"
 import { Panel } from "../Panel"
 import { SearchInput } from "../SearchInput"
@@ -53,6 +55,7 @@ export function InviteList({
     filter === "active" ? invites.filter(isActiveInvite) : invites,
     members.filter(({ displayName }) => matchesSearch(displayName, searchText)),
   )
+  const activeRows = rows.filter(({ invite }) => isActiveInvite(invite))
   return (
     <ServerAddressGate>
       {(serverUrl) => (
@@ -80,6 +83,13 @@ export function InviteList({
               value={filter}
               onChange={setFilter}
             />
+            {activeRows.length > 1 && (
+              <CopyButton
+                ml="auto"
+                label={t("invites.copyAllLinks")}
+                text={formatLinkTable(activeRows, serverUrl)}
+              />
+            )}
           </Group>
           <InviteTable rows={rows} serverUrl={serverUrl} />
         </>

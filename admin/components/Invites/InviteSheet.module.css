@@ -7,6 +7,9 @@
   display: grid;
   grid-template-columns: repeat(auto-fill, minmax(min(88mm, 100%), 1fr));
   gap: 3mm;
+
+  /* The page margin would clip a cut line that touches it. */
+  padding-inline: 0.5mm;
   background: white;
   color: var(--ink);
 
@@ -56,14 +59,13 @@
 }
 
 .name {
-  display: -webkit-box;
-  flex: none;
   margin: 0;
-  overflow: hidden;
-  -webkit-box-orient: vertical;
-  -webkit-line-clamp: 3;
   font-size: 15pt;
   line-height: 1.15;
+
+  &[data-long="true"] {
+    font-size: 10pt;
+  }
 }
 
 .footer {

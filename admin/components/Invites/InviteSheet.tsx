@@ -6,6 +6,9 @@ import { describeValidity, type MemberInvite } from "../../utils/invites"
 import { Logo } from "../Logo"
 import classes from "./InviteSheet.module.css"
 
+/** A longer name is set smaller and not truncated, since its end often identifies it. */
+const MAX_LARGE_NAME_LENGTH = 32
+
 interface SheetDetails {
   productionName: string
   serverUrl: string
@@ -28,7 +31,12 @@ const InviteCard = memo(function InviteCard({
           <Logo size={20} />
           <span>{productionName}</span>
         </div>
-        <h2 className={classes.name}>{member.displayName}</h2>
+        <h2
+          className={classes.name}
+          data-long={member.displayName.length > MAX_LARGE_NAME_LENGTH}
+        >
+          {member.displayName}
+        </h2>
         <p>{t("sheet.instructions")}</p>
       </div>
       <QRCode

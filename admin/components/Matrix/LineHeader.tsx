@@ -74,6 +74,7 @@ export const LineHeader = memo(function LineHeader({
         <RangeActions
           range={{ scope: "column", lineId: line.id }}
           name={line.name}
+          lineKind={line.kind}
           onEdit={onEdit}
         />
         <LineActions line={line} />

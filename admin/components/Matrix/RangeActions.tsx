@@ -1,5 +1,6 @@
 import { Menu } from "@mantine/core"
 import { mdiClose, mdiHeadphones, mdiHeadset } from "@mdi/js"
+import type { LineKind } from "@oncans/protocol"
 import type { ReactElement } from "react"
 import { useTranslation } from "react-i18next"
 import { useProduction } from "../../services/useProduction"
@@ -11,16 +12,27 @@ import {
 import { MenuAction } from "../ActionMenu"
 import { openConfirmation } from "../dialogs"
 
-const PRESETS = [
-  { id: "talkAndListen", icon: mdiHeadset, canTalk: true, canListen: true },
-  { id: "listenOnly", icon: mdiHeadphones, canTalk: false, canListen: true },
-  { id: "none", icon: mdiClose, canTalk: false, canListen: false },
-] as const
+/** `canTalk: true` applies only to the cells whose role and line kind allow it. */
+const PRESETS = {
+  talkAndListen: { icon: mdiHeadset, canTalk: true, canListen: true },
+  directorsTalk: { icon: mdiHeadset, canTalk: true, canListen: true },
+  listenOnly: { icon: mdiHeadphones, canTalk: false, canListen: true },
+  none: { icon: mdiClose, canTalk: false, canListen: false },
+}
+type PresetId = keyof typeof PRESETS
+
+const PRESET_IDS: Record<LineKind, PresetId[]> = {
+  party: ["talkAndListen", "listenOnly", "none"],
+  ifb: ["directorsTalk", "listenOnly", "none"],
+  programme: ["listenOnly", "none"],
+}
 
 interface RangeActionsProps {
   range: Exclude<MatrixRange, { scope: "cell" }>
   /** The name of the row's member or the column's line. */
   name: string
+  /** The kind of the column's line. A row offers the presets of a party line. */
+  lineKind?: LineKind
   onEdit: (edit: MatrixEdit) => void
 }
 
@@ -28,16 +40,14 @@ interface RangeActionsProps {
 export function RangeActions({
   range,
   name,
+  lineKind = "party",
   onEdit,
 }: RangeActionsProps): ReactElement {
   const { t } = useTranslation()
   const { members, lines } = useProduction()
 
-  function applyPreset({
-    id,
-    canTalk,
-    canListen,
-  }: (typeof PRESETS)[number]): void {
+  function applyPreset(id: PresetId): void {
+    const { canTalk, canListen } = PRESETS[id]
     const edit = { range, change: { canTalk, canListen } }
     const count = countReducedCells(members, lines, edit)
     if (count === 0) {
@@ -58,12 +68,12 @@ export function RangeActions({
   return (
     <>
       <Menu.Label>{t(`matrix.${range.scope}.menuLabel`)}</Menu.Label>
-      {PRESETS.map((preset) => (
+      {PRESET_IDS[lineKind].map((id) => (
         <MenuAction
-          key={preset.id}
-          icon={preset.icon}
-          label={t(`matrix.presets.${preset.id}`)}
-          onClick={() => applyPreset(preset)}
+          key={id}
+          icon={PRESETS[id].icon}
+          label={t(`matrix.presets.${id}`)}
+          onClick={() => applyPreset(id)}
         />
       ))}
       <Menu.Divider />

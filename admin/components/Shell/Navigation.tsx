@@ -9,12 +9,11 @@ import {
   mdiVideoSwitchOutline,
   mdiWaveform,
 } from "@mdi/js"
-import { productionRoutes } from "@oncans/protocol/admin"
+import type { AdminProduction } from "@oncans/protocol/admin"
 import type { ReactElement } from "react"
 import { useTranslation } from "react-i18next"
-import { NavLink, useParams } from "react-router"
-import { useRouteQuery } from "../../services/queries"
-import { getProductionPath } from "../../utils/paths"
+import { NavLink } from "react-router"
+import { ACCOUNTS_PATH, getProductionPath } from "../../utils/paths"
 import { Icon } from "../Icon"
 import classes from "./Shell.module.css"
 
@@ -30,15 +29,17 @@ const GALLERY_PAGES = [
   { page: "api-keys", icon: mdiKeyOutline },
 ] as const
 
-export function Navigation({
-  onNavigate,
-}: {
+interface NavigationProps {
+  /** undefined outside a production's pages. */
+  production: AdminProduction | undefined
   onNavigate: () => void
-}): ReactElement {
+}
+
+export function Navigation({
+  production,
+  onNavigate,
+}: NavigationProps): ReactElement {
   const { t } = useTranslation()
-  const { productionId = "" } = useParams()
-  const productions = useRouteQuery(productionRoutes.listProductions, {}).data
-  const production = productions?.find(({ id }) => id === productionId)
 
   function renderLink(path: string, icon: string, label: string): ReactElement {
     return (
@@ -55,6 +56,7 @@ export function Navigation({
   }
 
   function renderPageLinks(
+    productionId: string,
     pages: typeof PRODUCTION_PAGES | typeof GALLERY_PAGES,
   ): ReactElement[] {
     return pages.map(({ page, icon }) =>
@@ -69,18 +71,22 @@ export function Navigation({
   return (
     <>
       {renderLink("/", mdiMovieOpenOutline, t("productions.title"))}
-      {renderLink("/accounts", mdiAccountMultipleOutline, t("accounts.title"))}
+      {renderLink(
+        ACCOUNTS_PATH,
+        mdiAccountMultipleOutline,
+        t("accounts.title"),
+      )}
       {production && (
         <>
           <Divider my="md" mx={10} color="var(--color-outline-variant)" />
           <Text fw={700} px={10} mb={8} lineClamp={2}>
             {production.name}
           </Text>
-          {renderPageLinks(PRODUCTION_PAGES)}
+          {renderPageLinks(production.id, PRODUCTION_PAGES)}
           <Text size="xs" c="dimmed" px={10} mt="md" mb={6}>
             {t("navigation.gallery")}
           </Text>
-          {renderPageLinks(GALLERY_PAGES)}
+          {renderPageLinks(production.id, GALLERY_PAGES)}
         </>
       )}
     </>

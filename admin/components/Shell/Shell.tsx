@@ -1,20 +1,21 @@
 import { AppShell, Burger, Group, Text } from "@mantine/core"
 import { useDisclosure } from "@mantine/hooks"
+import { productionRoutes } from "@oncans/protocol/admin"
 import type { ReactElement } from "react"
 import { useTranslation } from "react-i18next"
-import { Outlet } from "react-router"
+import { Outlet, useParams } from "react-router"
+import { useRouteQuery } from "../../services/queries"
 import { Logo } from "../Logo"
 import { Navigation } from "./Navigation"
 import classes from "./Shell.module.css"
 import { UserMenu } from "./UserMenu"
 
-function Brand(): ReactElement {
-  const { t } = useTranslation()
+function Brand({ title }: { title: string }): ReactElement {
   return (
-    <Group gap={10}>
+    <Group gap={10} wrap="nowrap" miw={0}>
       <Logo size={30} />
-      <Text size="lg" fw={700}>
-        {t("app.name")}
+      <Text size="lg" fw={700} truncate>
+        {title}
       </Text>
     </Group>
   )
@@ -23,6 +24,9 @@ function Brand(): ReactElement {
 export function Shell(): ReactElement {
   const { t } = useTranslation()
   const [isMenuOpen, menu] = useDisclosure()
+  const { productionId } = useParams()
+  const productions = useRouteQuery(productionRoutes.listProductions, {}).data
+  const production = productions?.find(({ id }) => id === productionId)
 
   return (
     <AppShell
@@ -35,7 +39,7 @@ export function Shell(): ReactElement {
       classNames={{ header: classes.header, navbar: classes.navbar }}
     >
       <AppShell.Header hiddenFrom="sm">
-        <Brand />
+        <Brand title={production?.name ?? t("app.name")} />
         <Burger
           size="sm"
           p="sm"
@@ -49,10 +53,10 @@ export function Shell(): ReactElement {
       </AppShell.Header>
       <AppShell.Navbar data-open={isMenuOpen}>
         <AppShell.Section visibleFrom="sm" px={8} pt={20} pb={24}>
-          <Brand />
+          <Brand title={t("app.name")} />
         </AppShell.Section>
         <AppShell.Section grow>
-          <Navigation onNavigate={menu.close} />
+          <Navigation production={production} onNavigate={menu.close} />
         </AppShell.Section>
         <UserMenu />
       </AppShell.Navbar>

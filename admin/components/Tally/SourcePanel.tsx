@@ -29,13 +29,15 @@ const LINK_STYLES = {
 
 interface SourcePanelProps {
   source: AdminTallySource
-  /** undefined unless the status is current. */
-  status: TallyStatus | undefined
+  lastStatus: TallyStatus | undefined
+  /** If false, the link state and tally in `lastStatus` are not shown. */
+  isCurrent: boolean
 }
 
 export function SourcePanel({
   source,
-  status,
+  lastStatus,
+  isCurrent,
 }: SourcePanelProps): ReactElement {
   const { t } = useTranslation()
   const production = useProduction()
@@ -45,6 +47,7 @@ export function SourcePanel({
     protocol: t(`tallySources.protocols.${protocol}`),
     mixerHost,
   })
+  const status = isCurrent ? lastStatus : undefined
   const linkState = status?.linkState ?? "unknown"
 
   return (
@@ -69,7 +72,9 @@ export function SourcePanel({
           <Group gap={4} ml="auto">
             <Button
               variant="default"
-              onClick={() => openMappingDialog(production, source)}
+              onClick={() =>
+                openMappingDialog(production, source, lastStatus?.inputs ?? [])
+              }
             >
               {t("mappings.edit")}
             </Button>
