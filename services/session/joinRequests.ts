@@ -6,7 +6,7 @@ import { getVersionMismatch } from "@/utils/protocolVersion"
 import { isLocalServer } from "@/utils/serverAddress"
 import type { ClientContext } from "../context"
 import { getIdempotencyKey } from "../storage/idempotencyKey"
-import { type Api, type ApiFailure, REQUEST_TIMEOUT_MS } from "./api"
+import type { Api, ApiFailure } from "./api"
 import { selectNetwork } from "./networkSelection"
 
 const POLL_INTERVAL_MS = 1000
