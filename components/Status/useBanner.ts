@@ -16,6 +16,8 @@ function useConnectionBanner(): Banner | null {
   const { rejoinComms } = useClient().connection
   const status = useClientState("connection", (state) => state.status)
 
+  const action = { label: t("banners.actions.rejoin"), onPress: rejoinComms }
+
   switch (status) {
     case "reconnecting":
       // No button: this banner ends by itself, and a late press would land on Priority.
@@ -25,11 +27,15 @@ function useConnectionBanner(): Banner | null {
       return {
         icon: "headset-off",
         ...t(`banners.${status}`, AS_OBJECT),
-        action: { label: t("banners.actions.rejoin"), onPress: rejoinComms },
+        action,
       }
     case "appOutdated":
     case "serverOutdated":
-      return { icon: "update", ...t(`join.errors.${status}`, AS_OBJECT) }
+      return {
+        icon: "update",
+        ...t(`join.errors.${status}`, AS_OBJECT),
+        action,
+      }
     default:
       return null
   }
