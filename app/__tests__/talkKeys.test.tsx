@@ -117,6 +117,17 @@ describe("TALK", () => {
     expect(engine.talkTargets).toEqual(["cameras", "floor"])
   })
 
+  it("does not latch two separate taps that a blocked client receives together", async () => {
+    const { engine } = await renderTab("Panel")
+    await tapKey("talk-cameras")
+    // This advances the UI thread's clock but not the client's.
+    await runAction(() => jest.advanceTimersByTime(1000))
+
+    await tapKey("talk-cameras")
+
+    expect(engine.talkTargets).toEqual([])
+  })
+
   it("does not count a cancelled touch as the second tap", async () => {
     const { engine } = await renderTab("Panel")
     await tapKey("talk-cameras")

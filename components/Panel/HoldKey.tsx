@@ -1,6 +1,7 @@
 import type { ReactNode } from "react"
 import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native"
 import { Gesture, GestureDetector } from "react-native-gesture-handler"
+import { scheduleOnRN } from "react-native-worklets"
 import { CORNER, DISABLED_OPACITY } from "@/utils/theme"
 import { useLatchAction } from "../Controls/useLatchAction"
 import { useBlurEffect } from "../useBlurEffect"
@@ -16,8 +17,8 @@ export interface HoldKeyProps {
   isOpen: boolean
   /** Dims the key. The gesture stays attached, so that a finger already down reports its release. */
   isDisabled: boolean
-  onPress: () => void
-  onRelease: () => void
+  onPress: (timestampMs: number) => void
+  onRelease: (timestampMs: number) => void
   onCancel: () => void
   onToggleLatch: () => void
   style: StyleProp<ViewStyle>
@@ -42,15 +43,22 @@ export function HoldKey({
   // Gesture Handler reports nothing for a view that is hidden or unmounted under a finger.
   useBlurEffect(onCancel)
 
+  // The callbacks run on the UI thread, so a blocked JavaScript thread cannot distort a timestamp.
   const gesture = Gesture.LongPress()
     .withTestId(testID)
-    .runOnJS(true)
     .minDuration(0)
     .maxDistance(MAX_DRIFT_DISTANCE)
     .shouldCancelWhenOutside(false)
     // Not onBegin: iOS can skip the BEGAN state, and also maps a reset recognizer to it.
-    .onStart(() => onPress())
-    .onFinalize((_event, isReleased) => (isReleased ? onRelease() : onCancel()))
+    .onStart(() => {
+      "worklet"
+      scheduleOnRN(onPress, performance.now())
+    })
+    .onFinalize((_event, isReleased) => {
+      "worklet"
+      if (isReleased) scheduleOnRN(onRelease, performance.now())
+      else scheduleOnRN(onCancel)
+    })
 
   return (
     <GestureDetector gesture={gesture}>

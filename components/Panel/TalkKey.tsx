@@ -48,8 +48,8 @@ export function TalkKey({
       valueText={stateText}
       isOpen={isOpen}
       isDisabled={!canTalk}
-      onPress={() => talk.pressKey(line.id)}
-      onRelease={() => talk.releaseKey(line.id)}
+      onPress={(timestampMs) => talk.pressKey(line.id, timestampMs)}
+      onRelease={(timestampMs) => talk.releaseKey(line.id, timestampMs)}
       onCancel={() => talk.cancelKey(line.id)}
       onToggleLatch={() => talk.toggleLatch(line.id)}
       style={[
