@@ -176,6 +176,15 @@ describe("TALK", () => {
     expect(app.engine.talkTargets).toEqual([])
   })
 
+  it("ignores a touch-down that arrives after the tab has changed", async () => {
+    const { engine } = await renderTab("Panel")
+    await pressControl("tab", "Roster")
+
+    await beginHold("talk-cameras")
+
+    expect(engine.talkTargets).toEqual([])
+  })
+
   it("keeps a hold when a new line rearranges the grid", async () => {
     const { engine, server } = await renderTab("Panel")
     await beginHold("talk-floor")

@@ -1,10 +1,15 @@
 import type { ReactNode } from "react"
 import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native"
-import { Gesture, GestureDetector } from "react-native-gesture-handler"
+import {
+  Gesture,
+  GestureDetector,
+  type LongPressGesture,
+} from "react-native-gesture-handler"
 import { scheduleOnRN } from "react-native-worklets"
 import { CORNER, DISABLED_OPACITY } from "@/utils/theme"
 import { useLatchAction } from "../Controls/useLatchAction"
 import { useBlurEffect } from "../useBlurEffect"
+import { useFocusGuard } from "../useFocusGuard"
 
 /** Larger than any screen: a finger that drifts off a key keeps talking. */
 const MAX_DRIFT_DISTANCE = 10_000
@@ -25,6 +30,35 @@ export interface HoldKeyProps {
   children: ReactNode
 }
 
+/** The worklets run on the UI thread, so a blocked JavaScript thread cannot distort a timestamp. */
+function createHoldGesture({
+  testID,
+  onPress,
+  onRelease,
+  onCancel,
+}: Pick<
+  HoldKeyProps,
+  "testID" | "onPress" | "onRelease" | "onCancel"
+>): LongPressGesture {
+  return (
+    Gesture.LongPress()
+      .withTestId(testID)
+      .minDuration(0)
+      .maxDistance(MAX_DRIFT_DISTANCE)
+      .shouldCancelWhenOutside(false)
+      // Not onBegin: iOS can skip the BEGAN state, and also maps a reset recognizer to it.
+      .onStart(() => {
+        "worklet"
+        scheduleOnRN(onPress, performance.now())
+      })
+      .onFinalize((_event, isReleased) => {
+        "worklet"
+        if (isReleased) scheduleOnRN(onRelease, performance.now())
+        else scheduleOnRN(onCancel)
+      })
+  )
+}
+
 /** Reports touch-down at once, and then a release or a cancel. Several can be held together. */
 export function HoldKey({
   testID,
@@ -42,23 +76,14 @@ export function HoldKey({
   const latchProps = useLatchAction(isOpen, onToggleLatch)
   // Gesture Handler reports nothing for a view that is hidden or unmounted under a finger.
   useBlurEffect(onCancel)
+  const handlePress = useFocusGuard(onPress)
 
-  // The callbacks run on the UI thread, so a blocked JavaScript thread cannot distort a timestamp.
-  const gesture = Gesture.LongPress()
-    .withTestId(testID)
-    .minDuration(0)
-    .maxDistance(MAX_DRIFT_DISTANCE)
-    .shouldCancelWhenOutside(false)
-    // Not onBegin: iOS can skip the BEGAN state, and also maps a reset recognizer to it.
-    .onStart(() => {
-      "worklet"
-      scheduleOnRN(onPress, performance.now())
-    })
-    .onFinalize((_event, isReleased) => {
-      "worklet"
-      if (isReleased) scheduleOnRN(onRelease, performance.now())
-      else scheduleOnRN(onCancel)
-    })
+  const gesture = createHoldGesture({
+    testID,
+    onPress: handlePress,
+    onRelease,
+    onCancel,
+  })
 
   return (
     <GestureDetector gesture={gesture}>

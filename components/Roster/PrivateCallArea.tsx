@@ -5,6 +5,7 @@ import { PRESSED_OPACITY, SPACE } from "@/utils/theme"
 import { useClient, useClientState } from "../clientContext"
 import { useLatchAction } from "../Controls/useLatchAction"
 import { useBlurEffect } from "../useBlurEffect"
+import { useFocusGuard } from "../useFocusGuard"
 
 const HOLD_DURATION_MS = 250
 /** Larger than any screen. By default Android also activates a pan that moves by exactly the touch slop. */
@@ -34,10 +35,10 @@ export function PrivateCallArea({
     talk.togglePrivateLatch(memberId),
   )
 
-  function beginTouch(): void {
+  const beginTouch = useFocusGuard(() => {
     talk.pressMember(memberId)
     setIsPressed(true)
-  }
+  })
 
   function endTouch(isReleased: boolean): void {
     if (isReleased) talk.releaseMember(memberId)
