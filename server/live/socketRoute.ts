@@ -7,6 +7,7 @@ import type { WebSocket } from "ws"
 import * as z from "zod"
 import { findBearerToken } from "../http/bearerToken"
 import type { LiveHub } from "./liveHub"
+import { paceTlsHandshakes } from "./socket/tlsPacer"
 import { UpgradePacer } from "./socket/upgradePacer"
 
 /** How long shutdown waits for close handshakes and pending storage writes. */
@@ -27,6 +28,7 @@ const registerSocketRoute: FastifyPluginAsync<{ hub: LiveHub }> = async (
   { hub },
 ) => {
   const pacer = new UpgradePacer()
+  paceTlsHandshakes(app.server)
 
   async function closeSockets(): Promise<void> {
     const hubClosed = hub.close()
