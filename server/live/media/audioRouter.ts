@@ -3,6 +3,7 @@ import {
   decodeAudioFrame,
   encodeAudioFrame,
 } from "@oncans/protocol"
+import { encodeWebSocketFrame } from "../socket/webSocketFrame"
 import type { AudioListener, RoutingTable } from "./routingTable"
 
 export interface FrameCounters {
@@ -17,11 +18,6 @@ export interface AudioSender {
   /** The sender's own entry in the routing table, which never gets its frames. */
   readonly output: AudioListener
   isTargetActive(target: string): boolean
-}
-
-/** Returns a Buffer, since `ws` would wrap any other array once for each listener. */
-function encodeFrameBuffer(frame: AudioFrame): Buffer {
-  return Buffer.from(encodeAudioFrame(frame))
 }
 
 /** Relays one production's audio frames. It never inspects an Opus packet. */
@@ -89,7 +85,7 @@ export class AudioRouter {
     listeners: Iterable<AudioListener>,
     excluded: AudioListener | undefined,
   ): void {
-    const bytes = encodeFrameBuffer(frame)
+    const bytes = encodeWebSocketFrame("binary", encodeAudioFrame(frame))
     for (const listener of listeners) {
       if (listener === excluded) continue
       if (listener.sendAudioFrame(bytes)) this.counters.relayedFrameCount++

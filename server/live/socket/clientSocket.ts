@@ -78,8 +78,8 @@ export class ClientSocket {
 
   /** Takes effect at once, whether or not the client answers the close frame. Idempotent. */
   close(code: number): void {
-    this.webSocket.close(code)
     this.output.flush()
+    this.webSocket.close(code)
     // A paused socket would never read the client's close frame.
     this.webSocket.resume()
     this.stopReceiving(code)

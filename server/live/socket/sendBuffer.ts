@@ -1,29 +1,26 @@
 import type { Writable } from "node:stream"
 import { MAX_SERVER_MESSAGE_BYTES, type ServerMessage } from "@oncans/protocol"
-import type { WebSocket } from "ws"
+import { WebSocket } from "ws"
 import type { Flushable, FlushScheduler } from "./flushScheduler"
+import { encodeWebSocketFrame } from "./webSocketFrame"
 
 /** Audio is discarded while more than this is waiting for the kernel to accept it. */
 export const MAX_AUDIO_BACKLOG_BYTES = 16 * 1024
 /** Control messages are never discarded, so past this the connection is dropped. */
 export const MAX_BACKLOG_BYTES = MAX_SERVER_MESSAGE_BYTES
 
-const TEXT_OPTIONS = { binary: false }
-const BINARY_OPTIONS = { binary: true }
-
-/** Serializes `message` once for any number of receivers. */
+/** Returns `message` as a WebSocket frame, for any number of receivers. */
 export function encodeMessage(message: ServerMessage): Buffer {
-  return Buffer.from(JSON.stringify(message))
+  return encodeWebSocketFrame("text", Buffer.from(JSON.stringify(message)))
 }
 
 /**
- * One socket's output, in order and bounded. The transport stays corked between
- * flushes, so everything sent in between leaves in one write.
+ * One socket's output, in order and bounded. Everything sent between two flushes
+ * leaves in one write. A `bytes` parameter is a complete WebSocket frame, because
+ * `webSocket.send` would frame a broadcast again for each receiver.
  */
 export class SendBuffer implements Flushable {
-  private isCorked = false
-  /** What earlier flushes had left unwritten when the current batch began. */
-  private backlogBytes = 0
+  private pendingFrames: Buffer[] = []
 
   constructor(
     private readonly webSocket: WebSocket,
@@ -36,53 +33,42 @@ export class SendBuffer implements Flushable {
   }
 
   sendEncodedMessage(bytes: Buffer): void {
-    this.writeText(bytes)
+    this.pendingFrames.push(bytes)
     this.scheduler.scheduleFlush(this)
   }
 
   /** Keeps the message's position in the output, but does not hasten the next write. */
   sendDeferredMessage(bytes: Buffer): void {
-    this.writeText(bytes)
+    this.pendingFrames.push(bytes)
     this.scheduler.scheduleDeferredFlush(this)
   }
 
   /** Returns false if the frame was discarded. */
   sendAudioFrame(bytes: Buffer): boolean {
-    this.beginBatch()
-    this.scheduler.scheduleFlush(this)
-    if (this.backlogBytes > MAX_AUDIO_BACKLOG_BYTES) return false
-    this.webSocket.send(bytes, BINARY_OPTIONS)
+    if (this.transport.writableLength > MAX_AUDIO_BACKLOG_BYTES) return false
+    this.sendEncodedMessage(bytes)
     return true
   }
 
   sendPing(payload: string): void {
-    this.beginBatch()
-    this.webSocket.ping(payload)
-    this.scheduler.scheduleFlush(this)
+    this.sendEncodedMessage(encodeWebSocketFrame("ping", Buffer.from(payload)))
   }
 
   sendPong(payload: Buffer): void {
-    this.beginBatch()
-    this.webSocket.pong(payload)
-    this.scheduler.scheduleFlush(this)
+    this.sendEncodedMessage(encodeWebSocketFrame("pong", payload))
   }
 
   flush(): void {
-    if (!this.isCorked) return
-    this.isCorked = false
-    this.transport.uncork()
-  }
+    const frames = this.pendingFrames
+    this.pendingFrames = []
+    // No frame may follow a close frame.
+    const isOpen = this.webSocket.readyState === WebSocket.OPEN
+    if (frames.length === 0 || !isOpen) return
 
-  private writeText(bytes: Buffer): void {
-    this.beginBatch()
-    this.webSocket.send(bytes, TEXT_OPTIONS)
-  }
-
-  private beginBatch(): void {
-    if (this.isCorked) return
-    this.isCorked = true
-    this.backlogBytes = this.webSocket.bufferedAmount
-    this.transport.cork()
-    if (this.backlogBytes > MAX_BACKLOG_BYTES) this.webSocket.terminate()
+    if (this.transport.writableLength > MAX_BACKLOG_BYTES) {
+      this.webSocket.terminate()
+    } else {
+      this.transport.write(Buffer.concat(frames))
+    }
   }
 }

@@ -1,5 +1,6 @@
 import { Writable } from "node:stream"
 import { afterEach, beforeEach, describe, expect, it, vi } from "vitest"
+import { WebSocket } from "ws"
 import { DEFERRED_FLUSH_DELAY_MS, FlushScheduler } from "../flushScheduler"
 import {
   MAX_AUDIO_BACKLOG_BYTES,
@@ -8,22 +9,15 @@ import {
 } from "../sendBuffer"
 
 /** `writes` gets the text of each write to the transport. */
-function createSendBuffer({ isStalled = false, onWrite = vi.fn() } = {}) {
+function createSendBuffer({ isStalled = false } = {}) {
   const writes = []
   const transport = new Writable({
-    writev(chunks, onWritten) {
-      writes.push(chunks.map(({ chunk }) => chunk).join(""))
-      onWrite()
+    write(chunk, _encoding, onWritten) {
+      writes.push(chunk.toString())
       if (!isStalled) onWritten()
     },
   })
-  const webSocket = {
-    send: (bytes) => transport.write(bytes),
-    terminate: vi.fn(),
-    get bufferedAmount() {
-      return transport.writableLength
-    },
-  }
+  const webSocket = { readyState: WebSocket.OPEN, terminate: vi.fn() }
   const buffer = new SendBuffer(webSocket, transport, new FlushScheduler())
   return { buffer, writes, webSocket }
 }
@@ -31,58 +25,47 @@ function createSendBuffer({ isStalled = false, onWrite = vi.fn() } = {}) {
 beforeEach(() => vi.useFakeTimers())
 afterEach(() => vi.useRealTimers())
 
-describe("paced writes", () => {
-  it("put everything sent between two flushes in one write, without delay", () => {
+describe("SendBuffer", () => {
+  it("puts everything sent between two flushes in one write, without delay", async () => {
     const { buffer, writes } = createSendBuffer()
 
     buffer.sendAudioFrame(Buffer.from("a"))
     buffer.sendEncodedMessage(Buffer.from("b"))
     buffer.sendAudioFrame(Buffer.from("c"))
-    vi.advanceTimersByTime(0)
+    await vi.advanceTimersByTimeAsync(0)
 
     expect(writes).toEqual(["abc"])
   })
 
-  it.each([
-    [3, 3],
-    [40, 5],
-  ])(
-    "follow a flush of %i ms with a pause of %i ms",
-    (flushMs, expectedPauseMs) => {
-      const getNow = vi.spyOn(performance, "now").mockReturnValue(0)
-      const { buffer } = createSendBuffer({
-        onWrite: () => getNow.mockReturnValue(flushMs),
-      })
-      buffer.sendAudioFrame(Buffer.from("a"))
-      vi.advanceTimersByTime(0)
-      const startMs = Date.now()
-
-      buffer.sendAudioFrame(Buffer.from("b"))
-      vi.advanceTimersToNextTimer()
-
-      expect(Date.now() - startMs).toBe(expectedPauseMs)
-    },
-  )
-
-  it("put deferred messages from different moments in one write", () => {
+  it("puts deferred messages from different moments in one write", async () => {
     const { buffer, writes } = createSendBuffer()
 
     buffer.sendDeferredMessage(Buffer.from("a"))
-    vi.advanceTimersByTime(DEFERRED_FLUSH_DELAY_MS - 1)
+    await vi.advanceTimersByTimeAsync(DEFERRED_FLUSH_DELAY_MS - 1)
     buffer.sendDeferredMessage(Buffer.from("b"))
-    vi.advanceTimersByTime(DEFERRED_FLUSH_DELAY_MS)
+    await vi.advanceTimersByTimeAsync(DEFERRED_FLUSH_DELAY_MS)
 
     expect(writes).toEqual(["ab"])
   })
 
-  it("do not delay audio behind a deferred message", () => {
+  it("does not delay audio behind a deferred message", async () => {
     const { buffer, writes } = createSendBuffer()
 
     buffer.sendDeferredMessage(Buffer.from("a"))
     buffer.sendAudioFrame(Buffer.from("b"))
-    vi.advanceTimersByTime(0)
+    await vi.advanceTimersByTimeAsync(0)
 
     expect(writes).toEqual(["ab"])
+  })
+
+  it("writes nothing once the close handshake has begun", () => {
+    const { buffer, writes, webSocket } = createSendBuffer()
+    buffer.sendEncodedMessage(Buffer.from("a"))
+
+    webSocket.readyState = WebSocket.CLOSING
+    buffer.flush()
+
+    expect(writes).toEqual([])
   })
 })
 
@@ -107,6 +90,7 @@ describe("a backlog", () => {
     const { buffer, webSocket } = createBacklog(MAX_BACKLOG_BYTES + 1)
 
     buffer.sendEncodedMessage(Buffer.from("a"))
+    buffer.flush()
 
     expect(webSocket.terminate).toHaveBeenCalledOnce()
   })
