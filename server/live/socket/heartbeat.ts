@@ -11,7 +11,7 @@ export class Heartbeat {
   private readonly cancelInterval: CancelTimer
 
   constructor(
-    private readonly output: SendBuffer,
+    private readonly output: Pick<SendBuffer, "sendPing" | "sendMessage">,
     private readonly clock: Clock,
     private readonly onTimeout: () => void,
   ) {

@@ -23,7 +23,7 @@ export class SendBuffer implements Flushable {
   private pendingFrames: Buffer[] = []
 
   constructor(
-    private readonly webSocket: WebSocket,
+    private readonly webSocket: Pick<WebSocket, "readyState" | "terminate">,
     private readonly transport: Writable,
     private readonly scheduler: FlushScheduler,
   ) {}
