@@ -131,6 +131,15 @@ describe("the built server", () => {
     expect(exitCode).toBe(1)
     expect(stderr).toMatch(/^DATABASE_URL: cannot connect.*_missing.*$/)
   })
+
+  it("names DATABASE_URL when the database belongs to another program", async () => {
+    await queryDatabase(databaseUrl, "create table users (name text)")
+
+    const { exitCode, stderr } = await runBuiltScript(["dist/main.js"])
+
+    expect(exitCode).toBe(1)
+    expect(stderr).toMatch(/^DATABASE_URL: cannot create.*users.*$/)
+  })
 })
 
 describe("create-admin", () => {

@@ -79,7 +79,11 @@ export class InstanceLock {
       const isTaken =
         error instanceof DatabaseError &&
         error.code === LOCK_NOT_AVAILABLE_SQLSTATE
-      throw isTaken ? new LockTakenError() : error
+      if (isTaken) throw new LockTakenError()
+      throw new StartupError(
+        "DATABASE_URL: cannot lock the database, which needs a direct connection to PostgreSQL 14 or later",
+        error,
+      )
     }
   }
 
