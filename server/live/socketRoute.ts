@@ -67,7 +67,7 @@ const registerSocketRoute: FastifyPluginAsync<{ hub: LiveHub }> = async (
         if (request.ws) await pacer.waitForTurn(request.socket)
       },
     },
-    (webSocket, request) => {
+    (webSocket: WebSocket, request) => {
       const query = querySchema.parse(request.query)
       return hub.acceptSocket(webSocket, request.socket, {
         token: findBearerToken(request) ?? query.token,

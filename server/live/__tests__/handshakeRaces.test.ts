@@ -13,11 +13,12 @@ import { seedShow } from "./support/show"
 function holdAnswer(server, methodName, trigger) {
   const runQuery = server.database[methodName].bind(server.database)
   return new Promise((resolve) => {
-    vi.spyOn(server.database, methodName).mockImplementationOnce(async (id) => {
+    server.database[methodName] = async (id) => {
+      server.database[methodName] = runQuery
       const answer = await runQuery(id)
       await new Promise((releaseAnswer) => resolve([result, releaseAnswer]))
       return answer
-    })
+    }
     const result = trigger()
   })
 }

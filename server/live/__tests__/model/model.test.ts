@@ -145,7 +145,12 @@ it(
         fc.array(stepArbitrary, { minLength: 100, maxLength: 100 }),
         (steps) => runSteps(server, steps),
       ),
-      { seed: SEED, numRuns: RUN_COUNT, unbiased: true, endOnFailure: true },
+      {
+        seed: SEED,
+        numRuns: RUN_COUNT,
+        plugins: [fc.unbiased()],
+        endOnFailure: true,
+      },
     )
   },
 )
