@@ -11,7 +11,7 @@ target_include_directories(intercom_binding SYSTEM PRIVATE
   "${ROOT_DIRECTORY}/node_modules/node-addon-api"
   "${ROOT_DIRECTORY}/node_modules/node-api-headers/include")
 target_compile_definitions(intercom_binding PRIVATE NAPI_CPP_EXCEPTIONS)
-target_compile_options(intercom_binding PRIVATE -Wall -Wextra)
+target_compile_options(intercom_binding PRIVATE -O2 -Wall -Wextra)
 target_link_libraries(intercom_binding PRIVATE intercom_core)
 set_target_properties(intercom_binding PROPERTIES PREFIX "" SUFFIX ".node" UNITY_BUILD ON)
 if(APPLE)
