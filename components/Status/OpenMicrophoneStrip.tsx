@@ -1,11 +1,12 @@
 import type { ReactNode } from "react"
 import { useTranslation } from "react-i18next"
-import { StyleSheet, View } from "react-native"
-import { CORNER, SPACE, useAppTheme } from "@/utils/theme"
+import { View } from "react-native"
+import { useAppTheme } from "@/utils/theme"
 import { FixedText } from "../Controls/AppText"
 import { CompactButton } from "../Controls/CompactButton"
 import { Icon } from "../Controls/Icon"
 import { useScreenLayout } from "../useScreenLayout"
+import { dockStyles } from "./dockStyles"
 
 interface OpenMicrophoneStripProps {
   text: string
@@ -23,7 +24,7 @@ export function OpenMicrophoneStrip({
   return (
     <View
       style={[
-        styles.strip,
+        dockStyles.bar,
         { height: dockHeight, backgroundColor: colors.talk },
       ]}
     >
@@ -32,7 +33,7 @@ export function OpenMicrophoneStrip({
         variant="title"
         color="onTalk"
         numberOfLines={2}
-        style={styles.text}
+        style={dockStyles.fill}
       >
         {text}
       </FixedText>
@@ -46,15 +47,3 @@ export function OpenMicrophoneStrip({
     </View>
   )
 }
-
-const styles = StyleSheet.create({
-  strip: {
-    flexDirection: "row",
-    alignItems: "center",
-    gap: SPACE.sm,
-    paddingStart: SPACE.md,
-    paddingEnd: SPACE.sm,
-    borderRadius: CORNER.lg,
-  },
-  text: { flex: 1 },
-})

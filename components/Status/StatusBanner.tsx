@@ -1,18 +1,25 @@
 import type { ReactNode } from "react"
-import { StyleSheet, View } from "react-native"
-import { CORNER, SPACE, useAppTheme } from "@/utils/theme"
+import { View } from "react-native"
+import { useAppTheme } from "@/utils/theme"
 import { FixedText } from "../Controls/AppText"
 import { CompactButton } from "../Controls/CompactButton"
 import { Icon } from "../Controls/Icon"
+import { dockStyles } from "./dockStyles"
 import type { Banner } from "./useBanner"
 
 /** Fills a parent of fixed height. */
 export function StatusBanner({ banner }: { banner: Banner }): ReactNode {
   const { colors } = useAppTheme()
   return (
-    <View style={[styles.banner, { backgroundColor: colors.primary }]}>
+    <View
+      style={[
+        dockStyles.bar,
+        dockStyles.fill,
+        { backgroundColor: colors.primary },
+      ]}
+    >
       <Icon name={banner.icon} color="onPrimary" />
-      <View role="alert" accessible style={styles.text}>
+      <View role="alert" accessible style={dockStyles.fill}>
         <FixedText variant="label" color="onPrimary" adjustsFontSizeToFit>
           {banner.title}
         </FixedText>
@@ -24,16 +31,3 @@ export function StatusBanner({ banner }: { banner: Banner }): ReactNode {
     </View>
   )
 }
-
-const styles = StyleSheet.create({
-  banner: {
-    flex: 1,
-    flexDirection: "row",
-    alignItems: "center",
-    gap: SPACE.sm,
-    paddingStart: SPACE.md,
-    paddingEnd: SPACE.sm,
-    borderRadius: CORNER.lg,
-  },
-  text: { flex: 1 },
-})
