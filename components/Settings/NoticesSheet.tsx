@@ -43,8 +43,8 @@ export function NoticesSheet({ onClose }: { onClose: () => void }): ReactNode {
   return (
     <Sheet title={t("settings.about.notices")} onDismiss={onClose}>
       <View>
-        {notices.libraries.map((library) => (
-          <NoticeRow key={library.name} {...library} />
+        {notices.libraries.map((notice) => (
+          <NoticeRow key={notice.name} {...notice} />
         ))}
       </View>
     </Sheet>

@@ -52,14 +52,14 @@ function unwrapLines(text: string): string {
     .join("\n\n")
 }
 
-function addStandardText(library: Omit<Notice, "text">): Notice {
-  const text = spdxLicenses[library.license]?.licenseText
+function addStandardText(notice: Omit<Notice, "text">): Notice {
+  const text = spdxLicenses[notice.license]?.licenseText
   if (text === undefined) {
     throw new RangeError(
-      `license of ${library.name} must be an SPDX identifier, received ${library.license}`,
+      `license of ${notice.name} must be an SPDX identifier, received ${notice.license}`,
     )
   }
-  return { ...library, text: text.replace(COPYRIGHT_TEMPLATE_PATTERN, "") }
+  return { ...notice, text: text.replace(COPYRIGHT_TEMPLATE_PATTERN, "") }
 }
 
 function readPackageNotice(packagePath: string): Notice {
@@ -116,8 +116,8 @@ async function collectNotices(): Promise<Notice[]> {
 const notices = await collectNotices()
 // Many libraries have the same text, which the bundle needs only once.
 const texts = [...new Set(notices.map((notice) => notice.text))]
-const libraries = notices.map(({ text, ...library }) => ({
-  ...library,
+const libraries = notices.map(({ text, ...notice }) => ({
+  ...notice,
   textIndex: texts.indexOf(text),
 }))
 
