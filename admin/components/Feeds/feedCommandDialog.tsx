@@ -17,6 +17,7 @@ import { t } from "i18next"
 import { type ReactElement, useState } from "react"
 import { callRoute } from "../../services/api"
 import { getErrorMessage } from "../../services/errors"
+import { refetchStoredData } from "../../services/queries"
 import {
   createFeedCommand,
   DEVICE_LIST_COMMANDS,
@@ -46,7 +47,10 @@ function FeedCommand({ productionId, line }: FeedCommandProps): ReactElement {
         params: { productionId },
         body: { name: line.name },
       }),
-    onSuccess: (createdKey) => setApiKey(createdKey.apiKey),
+    onSuccess: async (createdKey) => {
+      setApiKey(createdKey.apiKey)
+      await refetchStoredData()
+    },
   })
   const feedUrl = createFeedUrl(address.serverUrl, productionId, line.id)
 
