@@ -28,8 +28,8 @@ function serializeError(error: NodeJS.ErrnoException): object {
 }
 
 /**
- * Discards the lines that standard output cannot take. pino's default would
- * block the event loop, and so all audio, on a stalled reader or a full disk.
+ * Discards the lines that standard output cannot take. pino's default hangs the
+ * process on a full disk; with a stalled reader it grows without limit and never exits.
  */
 function createStdoutDestination(): DestinationStream {
   const { stdout } = process

@@ -1,6 +1,7 @@
-import { expect } from "vitest"
+import { expect, onTestFinished, vi } from "vitest"
 import { connectSocket } from "@/dev/socketClient/connect"
 import { redeemInvite } from "@/dev/testServer"
+import { UpgradePacer } from "../../socket/upgradePacer"
 import { createTalk } from "../support/messages"
 import { realServerTest as it } from "../support/servers"
 import { seedShow } from "../support/show"
@@ -15,6 +16,16 @@ async function signInGuests(server, show) {
     sessions.push(await redeemInvite(server.url, code))
   return sessions
 }
+
+it("paces each upgrade", async ({ server }) => {
+  const show = await seedShow(server)
+  const waitForTurn = vi.spyOn(UpgradePacer.prototype, "waitForTurn")
+  onTestFinished(() => waitForTurn.mockRestore())
+
+  await show.connectMember("camera1")
+
+  expect(waitForTurn).toHaveBeenCalledOnce()
+})
 
 it(
   "admits 500 members from one address at once, and loses no frame of current talk",
