@@ -1,4 +1,4 @@
-import { nativeApplicationVersion } from "expo-application"
+import Constants from "expo-constants"
 import { randomUUID } from "expo-crypto"
 import { getLocales } from "expo-localization"
 import { androidModule, commonModule } from "@/modules/intercom-audio"
@@ -36,7 +36,7 @@ export function createNativeAdapters(): DeviceAdapters {
       ? createAndroidVibration(androidModule)
       : createIosVibration(timers),
     systemInfo: {
-      appVersion: nativeApplicationVersion ?? "",
+      appVersion: Constants.expoConfig?.version ?? "",
       getLanguageTags: () => getLocales().map((locale) => locale.languageTag),
     },
     createUuid: randomUUID,
