@@ -13,8 +13,7 @@ export default defineConfig({
   globalSetup: "./e2e/support/globalSetup.ts",
   reporter: "list",
   forbidOnly: Boolean(process.env.CI),
-  // Audio runs in real time, so tests do not compete for the processor.
-  workers: 1,
+  workers: 2,
   timeout: 180_000,
   expect: { timeout: 30_000 },
   use: {
