@@ -28,12 +28,12 @@ export function createAudioEngine(
       canSetSystemVolume: androidModule !== null,
     },
 
-    start: ({ captureEnabled }) =>
+    startAudio: ({ captureEnabled }) =>
       new Promise((resolve) => {
         commonModule.startAudio(captureEnabled)
         startResolvers.push(resolve)
       }),
-    stop: () => commonModule.stopAudio(),
+    stopAudio: () => commonModule.stopAudio(),
 
     setTalkTargets: (targets) =>
       new Promise((resolve) => {

@@ -27,7 +27,7 @@ export function SettingsScreen({
 
   function lockTouch(): void {
     controls.setTouchLocked(true)
-    // Someone who takes the phone out of a pocket wants the keys.
+    // Unlocking then returns to the Panel.
     navigation.navigate("panel")
   }
 

@@ -95,11 +95,11 @@ export async function createServer(options: ServerOptions): Promise<Server> {
   app.addHook("onClose", async () => {
     await equipment.close()
     await database.close()
-    instanceLock.release()
+    instanceLock.releaseLock()
   })
 
   try {
-    await instanceLock.acquire()
+    await instanceLock.acquireLock()
     await migrateDatabase(databaseUrl)
     await equipment.loadFromDatabase()
   } catch (error) {

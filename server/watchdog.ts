@@ -1,6 +1,6 @@
 import type { CancelTimer, Clock } from "./live/clock"
 
-/** Calls `onTimeout` when `timeoutMs` has passed since the last `restart`. */
+/** Calls `onTimeout` when `timeoutMs` has passed since the last `restartTimeout`. */
 export class Watchdog {
   private cancelTimer: CancelTimer | null = null
 
@@ -10,12 +10,12 @@ export class Watchdog {
     private readonly onTimeout: () => void,
   ) {}
 
-  restart(): void {
-    this.stop()
+  restartTimeout(): void {
+    this.cancelTimeout()
     this.cancelTimer = this.clock.setTimeout(this.onTimeout, this.timeoutMs)
   }
 
-  stop(): void {
+  cancelTimeout(): void {
     this.cancelTimer?.()
   }
 }

@@ -17,8 +17,8 @@ function createTestEngine() {
 it("gives overlapping starts their own results", async () => {
   const { nativeModule, engine } = createTestEngine()
   const starts = [
-    engine.start({ captureEnabled: true }),
-    engine.start({ captureEnabled: false }),
+    engine.startAudio({ captureEnabled: true }),
+    engine.startAudio({ captureEnabled: false }),
   ]
 
   nativeModule.emitEvent("onAudioStartResult", {

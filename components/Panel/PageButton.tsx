@@ -39,7 +39,7 @@ interface PageButtonProps {
   onPress: () => void
 }
 
-/** For a hidden page, it also shows what is happening on that page's lines. */
+/** For a hidden page, it also shows the activity on that page's lines. */
 export function PageButton({
   pageNumber,
   lines,

@@ -43,7 +43,9 @@ export class FakeAudioEngine implements AudioEngine {
   private systemVolume = 0.5
   private frameFlush = Promise.resolve()
 
-  start(options: { captureEnabled: boolean }): Promise<AudioFailure | null> {
+  startAudio(options: {
+    captureEnabled: boolean
+  }): Promise<AudioFailure | null> {
     this.isRunning = this.startFailure === null
     this.isCaptureEnabled = options.captureEnabled
     return Promise.resolve().then(() => {
@@ -52,7 +54,7 @@ export class FakeAudioEngine implements AudioEngine {
     })
   }
 
-  stop(): void {
+  stopAudio(): void {
     this.isRunning = false
     this.talkTargets = []
   }
@@ -111,7 +113,7 @@ export class FakeAudioEngine implements AudioEngine {
       event.type === "volumeKey" || event.type === "headsetButton"
     if (isKeyEvent && !this.areHardwareKeysEnabled) return
     if (event.type === "interruptionBegan" || event.type === "failed")
-      this.stop()
+      this.stopAudio()
     if (event.type === "routesChanged") {
       this.activeRoute = event.activeRoute
       this.availableRoutes = event.availableRoutes

@@ -29,13 +29,13 @@ export class HeadlessEngine implements AudioEngine {
     private readonly device: NativeDevice,
   ) {}
 
-  start({ captureEnabled }: { captureEnabled: boolean }): Promise<null> {
+  startAudio({ captureEnabled }: { captureEnabled: boolean }): Promise<null> {
     this.device.setStreamsEnabled({ capture: captureEnabled, render: true })
     this.selectRoute(this.route)
     return Promise.resolve(null)
   }
 
-  stop(): void {
+  stopAudio(): void {
     this.core.clearTalkTargets()
     this.device.setStreamsEnabled({ capture: false, render: false })
   }

@@ -44,15 +44,15 @@ export class InstanceLock {
 
   constructor(private readonly options: InstanceLockOptions) {}
 
-  async acquire(): Promise<void> {
+  async acquireLock(): Promise<void> {
     this.client = await this.connectAndLock()
     this.scheduleCheck()
   }
 
-  release(): void {
+  releaseLock(): void {
     this.isReleased = true
     clearTimeout(this.checkTimer)
-    this.disconnect()
+    this.disconnectClient()
   }
 
   private async connectAndLock(): Promise<Client> {
@@ -106,14 +106,14 @@ export class InstanceLock {
         return
       }
       if (this.client) logger.error({ err: error }, "database connection lost")
-      this.disconnect()
+      this.disconnectClient()
     }
-    if (this.isReleased) this.disconnect()
+    if (this.isReleased) this.disconnectClient()
     else this.scheduleCheck()
   }
 
   /** Does not wait, because ending a connection over a dead link never completes. */
-  private disconnect(): void {
+  private disconnectClient(): void {
     void this.client?.end()
     this.client = null
   }

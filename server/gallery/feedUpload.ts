@@ -68,7 +68,7 @@ export class FeedUpload {
   }
 
   closeFeed(): void {
-    this.idleTimer.stop()
+    this.idleTimer.cancelTimeout()
     this.feed?.close()
     this.feed = null
   }
@@ -85,6 +85,6 @@ export class FeedUpload {
     )
     const timestamp = ((offsetMs * SAMPLE_RATE_HZ) / 1000) % 2 ** 32
     this.feed.sendFrame({ packet, timestamp, isLast: false })
-    this.idleTimer.restart()
+    this.idleTimer.restartTimeout()
   }
 }

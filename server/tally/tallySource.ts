@@ -98,7 +98,7 @@ export class TallySource {
 
   /** Leaves the mapped members `unknown`. Idempotent. */
   closeLink(): void {
-    this.reopenTimer.stop()
+    this.reopenTimer.cancelTimeout()
     this.linkController.abort()
     this.replaceInputs([])
   }
@@ -112,7 +112,7 @@ export class TallySource {
     }
     this.failure = errorCode
     this.closeLink()
-    this.reopenTimer.restart()
+    this.reopenTimer.restartTimeout()
   }
 
   private replaceInputs(inputs: TallyInput[]): void {

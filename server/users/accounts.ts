@@ -101,12 +101,14 @@ export async function deleteUser(
   const account = await findAccount(db, userId)
   if (account?.isAdmin) await assertOtherAdminExists(db, userId)
 
-  const vacatedMembers = await db
+  const unassignedMembers = await db
     .update(members)
     .set({ userId: null })
     .where(eq(members.userId, userId))
     .returning({ productionId: members.productionId })
-  changes.productionIds.push(...vacatedMembers.map((row) => row.productionId))
+  changes.productionIds.push(
+    ...unassignedMembers.map((row) => row.productionId),
+  )
   changes.revokedSessionIds.push(...(await deleteUserSessions(db, userId)))
   await db.delete(users).where(eq(users.id, userId))
 }

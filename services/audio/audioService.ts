@@ -17,7 +17,7 @@ export function createAudioService(context: ClientContext): AudioService {
   const { audioEngine } = adapters
   const retryTimer = createTimer(adapters.timers)
   let retryCount = 0
-  /** Increases whenever the result of a pending `start` becomes obsolete. */
+  /** Increases whenever the result of a pending `startAudio` becomes obsolete. */
   let latestRevision = 0
 
   function isOnComms(): boolean {
@@ -37,7 +37,7 @@ export function createAudioService(context: ClientContext): AudioService {
     discardPendingStart()
     const revision = latestRevision
     applyEngineSettings(context)
-    const failure = await audioEngine.start({ captureEnabled })
+    const failure = await audioEngine.startAudio({ captureEnabled })
     if (revision !== latestRevision) return
 
     if (failure === "microphoneUnavailable" && captureEnabled) {
@@ -75,7 +75,7 @@ export function createAudioService(context: ClientContext): AudioService {
   function stopAudio(): void {
     discardPendingStart()
     stores.audio.setState({ status: "stopped", failure: null })
-    audioEngine.stop()
+    audioEngine.stopAudio()
   }
 
   function resumeAudio(): void {

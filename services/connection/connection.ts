@@ -124,7 +124,7 @@ export function createConnection(
     }
   }
 
-  // The network state only hastens a drop or a retry. It never prevents an attempt.
+  // The network state only triggers an early drop or retry. It never prevents an attempt.
   function handleNetworkChange({ isConnected }: NetworkState): void {
     const wasConnected = isNetworkConnected
     isNetworkConnected = isConnected

@@ -58,7 +58,7 @@ export interface StatusNotification {
 export type { AudioFailure }
 
 export type AudioEngineEvent =
-  /** Sent after `start`, and on each change. The system has confirmed `activeRoute`. */
+  /** Sent after `startAudio`, and on each change. The system has confirmed `activeRoute`. */
   | {
       type: "routesChanged"
       activeRoute: AudioRoute
@@ -72,9 +72,9 @@ export type AudioEngineEvent =
   | { type: "notificationAction"; action: "talk" | "leave" }
   /** Audio has paused, and the engine has cleared its talk targets. */
   | { type: "interruptionBegan" }
-  /** `start` can now resume audio. The system does not send this after every interruption. */
+  /** `startAudio` can now resume audio. The system does not send this after every interruption. */
   | { type: "interruptionEnded" }
-  /** Audio has stopped, and the engine has cleared its talk targets. `start` retries. */
+  /** Audio has stopped, and the engine has cleared its talk targets. `startAudio` retries. */
   | { type: "failed"; failure: AudioFailure }
 
 /**
@@ -90,9 +90,9 @@ export interface AudioEngine {
    * A further call changes `captureEnabled`, or resumes after an interruption or a failure.
    * Resolves to null on success, and never rejects.
    */
-  start(options: { captureEnabled: boolean }): Promise<AudioFailure | null>
+  startAudio(options: { captureEnabled: boolean }): Promise<AudioFailure | null>
   /** Clears the talk targets and releases the audio devices. Idempotent. */
-  stop(): void
+  stopAudio(): void
 
   /**
    * Applies `targets` at once to the samples captured from now on. Resolves, in call
@@ -113,7 +113,7 @@ export interface AudioEngine {
   /** The system's call volume, 0–1. */
   getSystemVolume(): number
   setSystemVolume(volume: number): void
-  /** Must be called before the first `start`. */
+  /** Must be called before the first `startAudio`. */
   setNotification(notification: StatusNotification): void
 
   addListener(listener: (event: AudioEngineEvent) => void): Unsubscribe

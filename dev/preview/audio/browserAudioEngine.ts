@@ -58,7 +58,7 @@ export class BrowserAudioEngine implements AudioEngine, AudioFrameSink {
     window.addEventListener("keyup", (event) => this.handleKey(event))
   }
 
-  async start({
+  async startAudio({
     captureEnabled,
   }: {
     captureEnabled: boolean
@@ -74,7 +74,7 @@ export class BrowserAudioEngine implements AudioEngine, AudioFrameSink {
     return null
   }
 
-  stop(): void {
+  stopAudio(): void {
     this.targets = []
     this.closeMicrophone()
   }

@@ -96,7 +96,7 @@ function setTalkMode(
   production.publishMember(member)
 }
 
-/** The call outlasts its callee's connection, so that lines never resume under a private remark. */
+/** The call outlasts its callee's connection, so that lines never resume during private speech. */
 function setCallee(
   production: LiveProduction,
   { member, talk }: Connection,

@@ -31,13 +31,13 @@ async function receiveDatagrams(context: TslContext): Promise<void> {
   const silenceTimer = new Watchdog(context.clock, UDP_TIMEOUT_MS, () =>
     context.replaceInputs([]),
   )
-  socket.on("close", () => silenceTimer.stop())
+  socket.on("close", () => silenceTimer.cancelTimeout())
   socket.on("error", (error) => context.reportFailure(getErrorCode(error)))
   socket.on("message", (datagram, sender) => {
     if (!context.acceptSender(sender.address)) return
     const inputs = context.format.parseDatagram(datagram)
     if (inputs.length === 0) return
-    silenceTimer.restart()
+    silenceTimer.restartTimeout()
     context.updateInputs(inputs)
   })
 }

@@ -21,8 +21,8 @@ export const openVmixLink: OpenTallyLink = (
   )
 
   signal.addEventListener("abort", () => {
-    pollTimer.stop()
-    silenceTimer.stop()
+    pollTimer.cancelTimeout()
+    silenceTimer.cancelTimeout()
     socket.destroy()
   })
   socket.on("connect", context.reportOpen)
@@ -34,12 +34,12 @@ export const openVmixLink: OpenTallyLink = (
         requestTally()
       } else {
         replaceInputs(response.inputs)
-        pollTimer.restart()
-        silenceTimer.restart()
+        pollTimer.restartTimeout()
+        silenceTimer.restartTimeout()
       }
     }
   })
 
-  silenceTimer.restart()
+  silenceTimer.restartTimeout()
   socket.write("SUBSCRIBE TALLY\r\n")
 }

@@ -146,7 +146,7 @@ describe("an audio failure", () => {
     const adapters = createFakeAdapters()
     adapters.audioEngine.startFailure = "deviceBusy"
     const phone = await createScriptedClient({ adapters })
-    const start = vi.spyOn(adapters.audioEngine, "start")
+    const start = vi.spyOn(adapters.audioEngine, "startAudio")
 
     for (const delayMs of [1000, 2000, 4000, 60_000]) {
       phone.server.advanceTime(delayMs)
@@ -185,7 +185,7 @@ describe("an audio failure", () => {
 
   it("of the microphone alone leaves the user listening", async () => {
     const adapters = createFakeAdapters()
-    vi.spyOn(adapters.audioEngine, "start").mockResolvedValueOnce(
+    vi.spyOn(adapters.audioEngine, "startAudio").mockResolvedValueOnce(
       "microphoneUnavailable",
     )
     const phone = await createClientWithSettings({}, { adapters })

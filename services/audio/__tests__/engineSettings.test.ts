@@ -177,7 +177,7 @@ describe("capture", () => {
       adapters.audioEngine,
       "setCaptureSettings",
     )
-    const start = vi.spyOn(adapters.audioEngine, "start")
+    const start = vi.spyOn(adapters.audioEngine, "startAudio")
 
     await createScriptedClient({ adapters })
 

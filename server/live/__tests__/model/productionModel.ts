@@ -80,10 +80,10 @@ function getCallKinds(talker, receiver) {
 
 /** What `viewer` must know, and must hear when every member sends a frame to every target. */
 export function getExpectedView(members, viewer) {
-  const colleagues = members.filter(({ show }) => show === viewer.show)
+  const showMembers = members.filter(({ show }) => show === viewer.show)
   return {
     role: viewer.role,
-    roster: colleagues.map((member) => ({
+    roster: showMembers.map((member) => ({
       id: member.id,
       displayName: member.displayName,
       role: member.role,
@@ -91,13 +91,13 @@ export function getExpectedView(members, viewer) {
       talkingOn: getVisibleTargets(member, viewer),
       tally: member.tally,
     })),
-    frames: colleagues
+    frames: showMembers
       .map((talker) => ({
         talkerIndex: members.indexOf(talker),
         targets: getAudibleTargets(talker, viewer),
       }))
       .filter(({ targets }) => targets.length > 0),
-    calls: colleagues
+    calls: showMembers
       .flatMap((talker) =>
         getCallKinds(talker, viewer).map((kind) => `${kind} ${talker.id}`),
       )
