@@ -25,4 +25,4 @@ COPY --from=build /app/admin/dist admin/dist
 WORKDIR /app/server
 USER node
 EXPOSE 8080
-CMD ["node", "dist/main.js"]
+CMD ["node", "--max-semi-space-size=4", "--max-old-space-size=512", "dist/main.js"]

@@ -78,7 +78,8 @@ export class ClientSocket {
 
   /** Takes effect at once, whether or not the client answers the close frame. Idempotent. */
   close(code: number): void {
-    this.output.flush()
+    // Nothing may remain pending when `ws` writes the close frame.
+    this.output.flush(Infinity)
     this.webSocket.close(code)
     // A paused socket would never read the client's close frame.
     this.webSocket.resume()

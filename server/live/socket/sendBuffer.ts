@@ -8,6 +8,17 @@ import { encodeWebSocketFrame } from "./webSocketFrame"
 export const MAX_AUDIO_BACKLOG_BYTES = 16 * 1024
 /** Control messages are never discarded, so past this the connection is dropped. */
 export const MAX_BACKLOG_BYTES = MAX_SERVER_MESSAGE_BYTES
+/**
+ * A TLS socket keeps a buffer as large as its largest write, which would be the
+ * roster. A write of this size fits the smallest buffer.
+ */
+export const MAX_WRITE_BYTES = 16_000
+
+/** Unlike `Buffer.concat`, does not copy a single chunk. */
+function joinChunks(chunks: Buffer[]): Buffer {
+  const [firstChunk] = chunks
+  return firstChunk && chunks.length === 1 ? firstChunk : Buffer.concat(chunks)
+}
 
 /** Returns `message` as a WebSocket frame, for any number of receivers. */
 export function encodeMessage(message: ServerMessage): Buffer {
@@ -20,7 +31,7 @@ export function encodeMessage(message: ServerMessage): Buffer {
  * `webSocket.send` would frame a broadcast again for each receiver.
  */
 export class SendBuffer implements Flushable {
-  private pendingFrames: Buffer[] = []
+  private pendingChunks: Buffer[] = []
 
   constructor(
     private readonly webSocket: Pick<WebSocket, "readyState" | "terminate">,
@@ -33,13 +44,13 @@ export class SendBuffer implements Flushable {
   }
 
   sendEncodedMessage(bytes: Buffer): void {
-    this.pendingFrames.push(bytes)
+    this.pendingChunks.push(bytes)
     this.scheduler.scheduleFlush(this)
   }
 
   /** Keeps the message's position in the output, but does not hasten the next write. */
   sendDeferredMessage(bytes: Buffer): void {
-    this.pendingFrames.push(bytes)
+    this.pendingChunks.push(bytes)
     this.scheduler.scheduleDeferredFlush(this)
   }
 
@@ -58,17 +69,22 @@ export class SendBuffer implements Flushable {
     this.sendEncodedMessage(encodeWebSocketFrame("pong", payload))
   }
 
-  flush(): void {
-    const frames = this.pendingFrames
-    this.pendingFrames = []
+  /** A write longer than `maxWriteBytes` is continued when its first part has completed. */
+  flush(maxWriteBytes = MAX_WRITE_BYTES): void {
+    const { transport, webSocket } = this
+    const bytes = joinChunks(this.pendingChunks)
+    this.pendingChunks = []
     // No frame may follow a close frame.
-    const isOpen = this.webSocket.readyState === WebSocket.OPEN
-    if (frames.length === 0 || !isOpen) return
+    if (bytes.length === 0 || webSocket.readyState !== WebSocket.OPEN) return
 
-    if (this.transport.writableLength > MAX_BACKLOG_BYTES) {
-      this.webSocket.terminate()
+    if (transport.writableLength > MAX_BACKLOG_BYTES) {
+      webSocket.terminate()
+    } else if (bytes.length <= maxWriteBytes || transport.writableLength > 0) {
+      // Behind a backlog everything goes to the transport, where the limits count it.
+      transport.write(bytes)
     } else {
-      this.transport.write(Buffer.concat(frames))
+      this.pendingChunks = [bytes.subarray(maxWriteBytes)]
+      transport.write(bytes.subarray(0, maxWriteBytes), () => this.flush())
     }
   }
 }

@@ -5,6 +5,7 @@ import { DEFERRED_FLUSH_DELAY_MS, FlushScheduler } from "../flushScheduler"
 import {
   MAX_AUDIO_BACKLOG_BYTES,
   MAX_BACKLOG_BYTES,
+  MAX_WRITE_BYTES,
   SendBuffer,
 } from "../sendBuffer"
 
@@ -69,11 +70,44 @@ describe("SendBuffer", () => {
   })
 })
 
+describe("a long message", () => {
+  const PARTS = ["a".repeat(MAX_WRITE_BYTES), "b".repeat(MAX_WRITE_BYTES), "c"]
+  const MESSAGE = PARTS.join("")
+
+  it("is written in parts, in order", async () => {
+    const { buffer, writes } = createSendBuffer()
+
+    buffer.sendEncodedMessage(Buffer.from(MESSAGE))
+    await vi.advanceTimersByTimeAsync(0)
+
+    expect(writes).toEqual(PARTS)
+  })
+
+  it("is written whole by a flush without a limit", () => {
+    const { buffer, writes } = createSendBuffer()
+
+    buffer.sendEncodedMessage(Buffer.from(MESSAGE))
+    buffer.flush(Infinity)
+
+    expect(writes).toEqual([MESSAGE])
+  })
+
+  it("counts as backlog at the next flush if its first part has stalled", () => {
+    const { buffer } = createSendBuffer({ isStalled: true })
+    buffer.sendEncodedMessage(Buffer.from(MESSAGE))
+    buffer.flush()
+
+    buffer.flush()
+
+    expect(buffer.sendAudioFrame(Buffer.from("a"))).toBe(false)
+  })
+})
+
 describe("a backlog", () => {
   function createBacklog(byteCount) {
     const { buffer, webSocket } = createSendBuffer({ isStalled: true })
     buffer.sendEncodedMessage(Buffer.alloc(byteCount))
-    buffer.flush()
+    buffer.flush(Infinity)
     return { buffer, webSocket }
   }
 
