@@ -7,6 +7,8 @@ const TIMER_RESOLUTION_MS = 1
 const MAX_CYCLE_MS = 8
 
 export interface Flushable {
+  /** Only the scheduler writes this. */
+  isFlushDue: boolean
   flush(): void
 }
 
@@ -31,12 +33,15 @@ function yieldToEventLoop(delayMs = 0): Promise<unknown> {
  * into each write.
  */
 export class FlushScheduler {
-  private readonly dueBuffers = new Set<Flushable>()
+  /** Not a Set: V8 frees a long-lived Set's discarded tables only in full garbage collections. */
+  private readonly dueBuffers: Flushable[] = []
   private readonly deferredBuffers = new Set<Flushable>()
   private isRunning = false
 
   scheduleFlush(buffer: Flushable): void {
-    this.dueBuffers.add(buffer)
+    if (buffer.isFlushDue) return
+    buffer.isFlushDue = true
+    this.dueBuffers.push(buffer)
     if (!this.isRunning) void this.runPasses()
   }
 
@@ -55,7 +60,7 @@ export class FlushScheduler {
   private async runPasses(): Promise<void> {
     this.isRunning = true
     await yieldToEventLoop()
-    while (this.dueBuffers.size > 0) {
+    while (this.dueBuffers.length > 0) {
       const startMs = performance.now()
       await this.flushDueBuffers()
       await yieldToEventLoop(getPauseMs(performance.now() - startMs))
@@ -66,8 +71,8 @@ export class FlushScheduler {
   /** A frame that arrives during a pass still joins the writes that remain in it. */
   private async flushDueBuffers(): Promise<void> {
     let flushCount = 0
-    for (const buffer of [...this.dueBuffers]) {
-      this.dueBuffers.delete(buffer)
+    for (const buffer of this.dueBuffers.splice(0)) {
+      buffer.isFlushDue = false
       buffer.flush()
       if (++flushCount % FLUSHES_PER_ITERATION === 0) await yieldToEventLoop()
     }

@@ -31,6 +31,7 @@ export function encodeMessage(message: ServerMessage): Buffer {
  * `webSocket.send` would frame a broadcast again for each receiver.
  */
 export class SendBuffer implements Flushable {
+  isFlushDue = false
   private pendingChunks: Buffer[] = []
 
   constructor(
