@@ -49,7 +49,6 @@ export const productionSchema = z.object({
 export type Production = z.infer<typeof productionSchema>
 
 export const redeemRequestSchema = z.object({ code: z.string().trim().min(1) })
-export type RedeemRequest = z.infer<typeof redeemRequestSchema>
 
 export const sessionSchema = loginResponseSchema.extend({
   serverUrl: z.string(),

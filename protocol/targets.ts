@@ -10,10 +10,3 @@ export function createPrivateTarget(calleeId: string): string {
 export function isPrivateTarget(target: string): boolean {
   return target.startsWith(PRIVATE_TARGET_PREFIX)
 }
-
-/** Returns null if `target` is not a private target. */
-export function getCalleeId(target: string): string | null {
-  return isPrivateTarget(target)
-    ? target.slice(PRIVATE_TARGET_PREFIX.length)
-    : null
-}

@@ -30,13 +30,11 @@ export const createUserRequestSchema = z.object({
 export type CreateUserRequest = z.infer<typeof createUserRequestSchema>
 
 export const updateUserRequestSchema = createUserRequestSchema.partial()
-export type UpdateUserRequest = z.infer<typeof updateUserRequestSchema>
 
 export const changePasswordRequestSchema = z.object({
   currentPassword: z.string().min(1).max(MAX_PASSWORD_LENGTH),
   newPassword: newPasswordSchema,
 })
-export type ChangePasswordRequest = z.infer<typeof changePasswordRequestSchema>
 
 const params = z.object({ userId: idSchema })
 
